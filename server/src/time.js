@@ -1,0 +1,21 @@
+const localDateFormat = new Intl.DateTimeFormat('en', {
+  timeZone: 'Europe/Podgorica',
+  year: 'numeric',
+  month: '2-digit',
+  day: '2-digit',
+});
+
+/** Returns the `YYYY-MM-DD` date in Montenegro at `now`, a Date or a timestamp in ms. */
+export function getLocalDate(now) {
+  const {year, month, day} = Object.fromEntries(
+    localDateFormat.formatToParts(now).map(part => [part.type, part.value]),
+  );
+  return `${year}-${month}-${day}`;
+}
+
+/** Returns the `YYYY-MM-DD` date `dayCount` days after `date`; `dayCount` may be negative. */
+export function addDays(date, dayCount) {
+  const result = new Date(date);
+  result.setUTCDate(result.getUTCDate() + dayCount);
+  return result.toISOString().slice(0, 10);
+}
