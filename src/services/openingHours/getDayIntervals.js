@@ -1,0 +1,41 @@
+import {addDays, getWeekdayIndex} from '../time/localTime';
+
+const LOOKAHEAD_DAY_COUNT = 8;
+
+let cachedDate;
+let cachedDays;
+
+/**
+ * The calendar days from yesterday to a week after `date`, as
+ * `{dayOffset, date, monthDay, weekdayIndex}`. A list looks up thousands of
+ * places on one date, so the last result is cached.
+ */
+export function listCalendarDays(date) {
+  if (date !== cachedDate) {
+    cachedDays = [];
+    for (let dayOffset = -1; dayOffset < LOOKAHEAD_DAY_COUNT; dayOffset++) {
+      const offsetDate = addDays(date, dayOffset);
+      cachedDays.push({
+        dayOffset,
+        date: offsetDate,
+        monthDay: offsetDate.slice(5),
+        weekdayIndex: getWeekdayIndex(offsetDate),
+      });
+    }
+    cachedDate = date;
+  }
+  return cachedDays;
+}
+
+/** The `[openMinute, closeMinute]` pairs that begin on `calendarDay`; null when unknown. */
+export function getDayIntervals(openingSchedule, calendarDay, holidayDates) {
+  const {date, monthDay, weekdayIndex} = calendarDay;
+  for (const season of openingSchedule.seasons) {
+    if (season.start <= monthDay && monthDay <= season.end) {
+      return season.holiday !== undefined && holidayDates.has(date)
+        ? season.holiday
+        : season.days[weekdayIndex];
+    }
+  }
+  return null;
+}
