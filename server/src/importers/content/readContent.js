@@ -1,0 +1,102 @@
+import {existsSync, readdirSync} from 'node:fs';
+import path from 'node:path';
+import {InputError} from '../../InputError.js';
+import {
+  eventSchema,
+  practicalFactSchema,
+  sightSchema,
+  stationSchema,
+  townSchema,
+} from './contentSchemas.js';
+import {formatFault, readContentFile} from './readContentFile.js';
+
+export const CONTENT_DIRECTORY = path.resolve(
+  import.meta.dirname,
+  '../../../content',
+);
+
+function readSightFiles(contentDirectory) {
+  const sightDirectory = path.join(contentDirectory, 'sights');
+  if (!existsSync(sightDirectory)) {
+    throw new InputError(`${sightDirectory} does not exist`);
+  }
+  const files = readdirSync(sightDirectory)
+    .filter(fileName => /\.ya?ml$/.test(fileName))
+    .sort()
+    .map(fileName =>
+      readContentFile(contentDirectory, `sights/${fileName}`, sightSchema),
+    );
+  return {
+    entries: files.flatMap(file => file.entries),
+    declaredIds: files.flatMap(file => file.declaredIds),
+    faults: files.flatMap(file => file.faults),
+  };
+}
+
+/** Reports each value that occurs more than once across `fields` of all entries. */
+function findDuplicates({entries}, fields) {
+  const locationsByValue = new Map();
+  const faults = [];
+  for (const entry of entries) {
+    for (const field of fields) {
+      for (const value of [entry[field]].flat()) {
+        if (locationsByValue.has(value)) {
+          const message = `duplicate ${value}, also in ${locationsByValue.get(value)}`;
+          faults.push(formatFault(entry, field, message));
+        } else {
+          locationsByValue.set(value, entry.location);
+        }
+      }
+    }
+  }
+  return faults;
+}
+
+function findUnknownReferences({entries}, field, {declaredIds}, targetName) {
+  return entries
+    .filter(entry => entry[field] && !declaredIds.includes(entry[field]))
+    .map(entry =>
+      formatFault(entry, field, `unknown ${targetName} ${entry[field]}`),
+    );
+}
+
+/** Reads and validates all editorial content. Throws one `InputError` that lists every fault. */
+export function readContent(contentDirectory = CONTENT_DIRECTORY) {
+  const readFile = (fileName, schema) =>
+    readContentFile(contentDirectory, fileName, schema);
+  const towns = readFile('towns.yaml', townSchema);
+  const stations = readFile('climate-stations.yaml', stationSchema);
+  const sights = readSightFiles(contentDirectory);
+  const events = readFile('events.yaml', eventSchema);
+  const practicalFacts = readFile('practical-facts.yaml', practicalFactSchema);
+
+  const faults = [
+    ...[towns, stations, sights, events, practicalFacts].flatMap(
+      file => file.faults,
+    ),
+    ...findDuplicates(towns, ['id', 'osmId']),
+    ...findDuplicates(stations, ['id']),
+    ...findDuplicates(sights, ['id', 'duplicateIds']),
+    ...findDuplicates(events, ['id']),
+    ...findDuplicates(practicalFacts, ['id']),
+    ...findUnknownReferences(towns, 'station', stations, 'station'),
+    ...findUnknownReferences(sights, 'town', towns, 'town'),
+    ...findUnknownReferences(events, 'town', towns, 'town'),
+    ...findUnknownReferences(events, 'placeId', sights, 'sight'),
+  ];
+  if (faults.length === 0 && towns.entries.length === 0) {
+    faults.push('towns.yaml: expected at least one town');
+  }
+  if (faults.length > 0) {
+    throw new InputError(
+      [`Invalid content in ${contentDirectory}:`, ...faults].join('\n  '),
+    );
+  }
+  return {
+    towns: towns.entries,
+    stations: stations.entries,
+    sights: sights.entries,
+    events: events.entries,
+    practicalFacts: practicalFacts.entries,
+  };
+}

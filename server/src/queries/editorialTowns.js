@@ -1,0 +1,91 @@
+const REFERENCING_TABLES = [
+  'osm_places',
+  'editorial_places',
+  'operator_places',
+  'events',
+  'forecasts',
+  'ads',
+];
+
+/** Blocks other imports that write towns, but no reader, until the transaction ends. */
+export async function lockTowns(client) {
+  await client.query('LOCK TABLE towns IN SHARE ROW EXCLUSIVE MODE');
+}
+
+export async function listTownIdentities(client) {
+  const {rows} = await client.query(
+    'SELECT id, source, osm_id AS "osmId" FROM towns',
+  );
+  return rows;
+}
+
+/** Gives a town the unused id `newId`, and moves every row that refers to it. */
+export async function renameTown(client, oldId, newId) {
+  await client.query(
+    `INSERT INTO towns (id, source, name, name_ru, name_en, aliases, lat, lon,
+       municipality_code, is_municipal_seat)
+     SELECT $2, source, name, name_ru, name_en, aliases, lat, lon,
+       municipality_code, is_municipal_seat
+     FROM towns WHERE id = $1`,
+    [oldId, newId],
+  );
+  for (const table of REFERENCING_TABLES) {
+    await client.query(`UPDATE ${table} SET town_id = $2 WHERE town_id = $1`, [
+      oldId,
+      newId,
+    ]);
+  }
+  const {rows} = await client.query(
+    'DELETE FROM towns WHERE id = $1 RETURNING osm_id',
+    [oldId],
+  );
+  await client.query('UPDATE towns SET osm_id = $2 WHERE id = $1', [
+    newId,
+    rows[0].osm_id,
+  ]);
+}
+
+export async function upsertEditorialTown(client, town) {
+  await client.query(
+    `INSERT INTO towns (id, source, osm_id, name, name_ru, name_en, aliases, lat, lon,
+       municipality_code, is_municipal_seat)
+     VALUES ($1, 'editorial', $2, $3, $4, $5, $6, $7, $8, $9, $10)
+     ON CONFLICT (id) DO UPDATE SET source = 'editorial', osm_id = $2, name = $3, name_ru = $4,
+       name_en = $5, aliases = $6, lat = $7, lon = $8, municipality_code = $9,
+       is_municipal_seat = $10`,
+    [
+      town.id,
+      town.osmId,
+      town.name.local,
+      town.name.ru,
+      town.name.en,
+      town.aliases,
+      town.lat,
+      town.lon,
+      town.municipality,
+      town.seat,
+    ],
+  );
+}
+
+export async function deleteUnreferencedEditorialTowns(client, retainedIds) {
+  const referencedIds = REFERENCING_TABLES.map(
+    table => `SELECT town_id FROM ${table} WHERE town_id IS NOT NULL`,
+  ).join(' UNION ');
+  await client.query(
+    `DELETE FROM towns
+     WHERE source = 'editorial' AND id <> ALL($1) AND id NOT IN (${referencedIds})`,
+    [retainedIds],
+  );
+}
+
+/** Hands the editorial towns outside `retainedIds` to the OSM importer, and returns their ids. */
+export async function demoteEditorialTowns(client, retainedIds) {
+  const {rows} = await client.query(
+    `UPDATE towns SET source = 'osm', is_municipal_seat = false
+     WHERE source = 'editorial' AND id <> ALL($1)
+     RETURNING id`,
+    [retainedIds],
+  );
+  return rows.map(row => row.id).sort();
+}
