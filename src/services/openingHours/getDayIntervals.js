@@ -28,9 +28,9 @@ export function listCalendarDays(date) {
 }
 
 /** The `[openMinute, closeMinute]` pairs that begin on `calendarDay`; null when unknown. */
-export function getDayIntervals(openingSchedule, calendarDay, holidayDates) {
+export function getDayIntervals(seasons, calendarDay, holidayDates) {
   const {date, monthDay, weekdayIndex} = calendarDay;
-  for (const season of openingSchedule.seasons) {
+  for (const season of seasons) {
     if (season.start <= monthDay && monthDay <= season.end) {
       return season.holiday !== undefined && holidayDates.has(date)
         ? season.holiday
@@ -38,4 +38,17 @@ export function getDayIntervals(openingSchedule, calendarDay, holidayDates) {
     }
   }
   return null;
+}
+
+/**
+ * The parts of `calendarDay` for which the text leaves the state unknown, as
+ * after 22:00 in `08:00-22:00+`.
+ */
+export function getUncertainIntervals(
+  openingSchedule,
+  calendarDay,
+  holidayDates,
+) {
+  const {uncertainSeasons = []} = openingSchedule;
+  return getDayIntervals(uncertainSeasons, calendarDay, holidayDates) ?? [];
 }

@@ -1,4 +1,24 @@
-import {getDayIntervals, listCalendarDays} from './getDayIntervals';
+import {
+  getDayIntervals,
+  getUncertainIntervals,
+  listCalendarDays,
+} from './getDayIntervals';
+
+function getKnownIntervals(openingSchedule, calendarDay, holidayDates) {
+  if (!openingSchedule) {
+    return null;
+  }
+  const intervals = getDayIntervals(
+    openingSchedule.seasons,
+    calendarDay,
+    holidayDates,
+  );
+  const isOnlyUncertain =
+    intervals?.length === 0 &&
+    getUncertainIntervals(openingSchedule, calendarDay, holidayDates).length >
+      0;
+  return isOnlyUncertain ? null : intervals;
+}
 
 /**
  * Seven `{date, intervals}` starting at `date`. `intervals` is empty on a
@@ -9,8 +29,6 @@ export function getWeekSchedule(openingSchedule, date, holidayDates) {
     .filter(({dayOffset}) => dayOffset >= 0 && dayOffset < 7)
     .map(calendarDay => ({
       date: calendarDay.date,
-      intervals: openingSchedule
-        ? getDayIntervals(openingSchedule, calendarDay, holidayDates)
-        : null,
+      intervals: getKnownIntervals(openingSchedule, calendarDay, holidayDates),
     }));
 }
