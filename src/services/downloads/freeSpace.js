@@ -1,0 +1,34 @@
+import {DownloadError} from './DownloadError';
+
+const FREE_SPACE_FACTOR = 1.2;
+const FULL_DISK_FREE_BYTES = 1024 * 1024;
+// Android, iOS and SQLite share no error code for a full disk.
+const FULL_DISK_MESSAGE = /ENOSPC|No space left|disk is full/i;
+
+export async function getFreeBytes(fileSystem) {
+  return (await fileSystem.getFSInfo()).freeSpace;
+}
+
+/** Rejects unless 1.2 × `sizeBytes`, less the `writtenBytes` already on disk, is free. */
+export async function requireFreeSpace(
+  fileSystem,
+  sizeBytes,
+  writtenBytes = 0,
+) {
+  const requiredBytes = Math.ceil(sizeBytes * FREE_SPACE_FACTOR) - writtenBytes;
+  const freeBytes = await getFreeBytes(fileSystem);
+  if (freeBytes < requiredBytes) {
+    throw new DownloadError(
+      `freeBytes=${freeBytes} is below requiredBytes=${requiredBytes}`,
+      {code: 'storage', missingBytes: requiredBytes - freeBytes},
+    );
+  }
+}
+
+/** iOS translates some messages, so the free space is evidence too. */
+export async function isFullDiskError(fileSystem, error) {
+  return (
+    FULL_DISK_MESSAGE.test(error.message) ||
+    (await getFreeBytes(fileSystem)) < FULL_DISK_FREE_BYTES
+  );
+}
