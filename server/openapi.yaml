@@ -80,6 +80,9 @@ paths:
     post:
       operationId: submitReview
       summary: Submit a review for moderation. Repeating an `id` stores nothing more.
+      description: |
+        A place that is not a listed `food` place gives 404. Control characters
+        and surrounding white space are removed from `text` and `author`.
       requestBody:
         required: true
         content:
@@ -165,9 +168,9 @@ components:
   responses:
     Error:
       description: |
-        400 `invalid_request`, 404 `not_found`, 413 `payload_too_large`,
-        416 `range_not_satisfiable`, 429 `rate_limited`, 500 `internal_error`
-        or 503 `database_unavailable`.
+        404 `not_found`, 413 `payload_too_large`, 416 `range_not_satisfiable`,
+        429 `rate_limited`, 500 `internal_error` or 503 `database_unavailable`.
+        400 and every other 4xx status have the code `invalid_request`.
       content:
         application/json:
           schema:

@@ -1,5 +1,10 @@
+import {readdir} from 'node:fs/promises';
 import path from 'node:path';
 import {runner} from 'node-pg-migrate';
+import {
+  getCurrentSchema,
+  listAppliedMigrations,
+} from '../queries/migrations.js';
 
 const MIGRATION_DIRECTORY = path.resolve(
   import.meta.dirname,
@@ -10,12 +15,11 @@ const MIGRATION_DIRECTORY = path.resolve(
 export async function runMigrations(pool) {
   const client = await pool.connect();
   try {
-    const {rows} = await client.query('SELECT current_schema()');
     const migrations = await runner({
       dbClient: client,
       dir: MIGRATION_DIRECTORY,
       direction: 'up',
-      schema: rows[0].current_schema,
+      schema: await getCurrentSchema(client),
       migrationsTable: 'migrations',
       advisoryLockMode: 'wait',
       singleTransaction: true,
@@ -25,4 +29,12 @@ export async function runMigrations(pool) {
   } finally {
     client.release();
   }
+}
+
+export async function listPendingMigrations(pool) {
+  const appliedNames = await listAppliedMigrations(pool);
+  return (await readdir(MIGRATION_DIRECTORY))
+    .filter(fileName => fileName.endsWith('.sql'))
+    .map(fileName => path.basename(fileName, '.sql'))
+    .filter(name => !appliedNames.includes(name));
 }

@@ -1,0 +1,9 @@
+/** A refusal whose `message` is sent to the client. */
+export class HttpError extends Error {
+  name = 'HttpError';
+
+  constructor(status, message) {
+    super(message);
+    this.status = status;
+  }
+}

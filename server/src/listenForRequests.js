@@ -1,0 +1,56 @@
+import {once} from 'node:events';
+import {createServer} from 'node:http';
+import {isIPv6} from 'node:net';
+import {InputError} from './InputError.js';
+
+// Longer than the idle timeout of common proxies, so that the proxy closes first.
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+const REQUEST_TIMEOUT_MS = 30_000;
+const SOCKET_IDLE_TIMEOUT_MS = 120_000;
+const SHUTDOWN_TIMEOUT_MS = 10_000;
+const IDLE_CHECK_INTERVAL_MS = 50;
+
+async function closeServer(server) {
+  // A keep-alive connection that is busy now stays open after its response.
+  const idleTimer = setInterval(
+    () => server.closeIdleConnections(),
+    IDLE_CHECK_INTERVAL_MS,
+  );
+  const deadlineTimer = setTimeout(
+    () => server.closeAllConnections(),
+    SHUTDOWN_TIMEOUT_MS,
+  );
+  await once(server.close(), 'close');
+  clearInterval(idleTimer);
+  clearTimeout(deadlineTimer);
+}
+
+/**
+ * Serves `app` and returns `{port, url, close}`. `close()` refuses new
+ * connections and lets the responses in progress finish.
+ */
+export async function listenForRequests(app, {host, port}) {
+  const server = createServer(
+    {
+      keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
+      requestTimeout: REQUEST_TIMEOUT_MS,
+    },
+    app,
+  );
+  server.setTimeout(SOCKET_IDLE_TIMEOUT_MS);
+  try {
+    await once(server.listen(port, host), 'listening');
+  } catch (error) {
+    throw new InputError(
+      error.code === 'EADDRINUSE'
+        ? `Port ${port} on ${host} is in use. Set PORT to a free port.`
+        : `Cannot listen on HOST=${host}, PORT=${port}: ${error.message}`,
+    );
+  }
+  const boundPort = server.address().port;
+  return {
+    port: boundPort,
+    url: `http://${isIPv6(host) ? `[${host}]` : host}:${boundPort}`,
+    close: () => closeServer(server),
+  };
+}

@@ -1,0 +1,36 @@
+import {Router} from 'express';
+import {HttpError} from '../HttpError.js';
+import {getLocalDate} from '../time.js';
+import {buildForecasts} from '../weather/buildForecasts.js';
+import {cacheBriefly} from './cacheBriefly.js';
+
+function serializeRow({date, tMax, tMin, weatherCode, precipProb, source}) {
+  return {date, tMax, tMin, weatherCode, precipProb, source};
+}
+
+export function createForecastRouter({pool, clock}) {
+  const router = Router();
+  const getForecasts = cacheBriefly(clock, async () => {
+    const forecasts = await buildForecasts(pool, getLocalDate(clock.now()));
+    return forecasts.map(({townId, rows}) => ({
+      townId,
+      rows: rows.map(serializeRow),
+    }));
+  });
+
+  router.get('/forecast', async (request, response) => {
+    const {townId} = request.query;
+    const forecasts = await getForecasts();
+    const forecast = forecasts.find(entry => entry.townId === townId);
+    if (!forecast) {
+      throw new HttpError(404, `No forecast exists for townId=${townId}`);
+    }
+    response.json(forecast.rows);
+  });
+
+  router.get('/forecasts', async (request, response) => {
+    response.json(await getForecasts());
+  });
+
+  return router;
+}
