@@ -15,16 +15,17 @@ export const CONTENT_DIRECTORY = path.resolve(
   '../../../content',
 );
 
-function readSightFiles(contentDirectory) {
-  const sightDirectory = path.join(contentDirectory, 'sights');
-  if (!existsSync(sightDirectory)) {
-    throw new InputError(`${sightDirectory} does not exist`);
+/** Merges the results of `readContentFile` for all YAML files of one subdirectory. */
+function readContentFiles(contentDirectory, directoryName, schema) {
+  const directory = path.join(contentDirectory, directoryName);
+  if (!existsSync(directory)) {
+    throw new InputError(`${directory} does not exist`);
   }
-  const files = readdirSync(sightDirectory)
+  const files = readdirSync(directory)
     .filter(fileName => /\.ya?ml$/.test(fileName))
     .sort()
     .map(fileName =>
-      readContentFile(contentDirectory, `sights/${fileName}`, sightSchema),
+      readContentFile(contentDirectory, `${directoryName}/${fileName}`, schema),
     );
   return {
     entries: files.flatMap(file => file.entries),
@@ -66,8 +67,8 @@ export function readContent(contentDirectory = CONTENT_DIRECTORY) {
     readContentFile(contentDirectory, fileName, schema);
   const towns = readFile('towns.yaml', townSchema);
   const stations = readFile('climate-stations.yaml', stationSchema);
-  const sights = readSightFiles(contentDirectory);
-  const events = readFile('events.yaml', eventSchema);
+  const sights = readContentFiles(contentDirectory, 'sights', sightSchema);
+  const events = readContentFiles(contentDirectory, 'events', eventSchema);
   const practicalFacts = readFile('practical-facts.yaml', practicalFactSchema);
 
   const faults = [
