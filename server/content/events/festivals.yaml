@@ -36,7 +36,7 @@
     ru: Праздник мимозы
     en: Mimosa Festival
   description:
-    ru: "С 1969 года Херцег-Нови встречает весну двумя неделями шествий, маскарадов и концертов. Самый людный день — праздник мимозы, рыбы и вина в первые выходные: оркестры и мажоретки идут через Кумбор, Дженовичи и Баошичи, а гостей угощают жареной рыбой. Завершается всё шуточным судом над Карнавалом."
+    ru: 'С 1969 года Херцег-Нови встречает весну двумя неделями шествий, маскарадов и концертов. Самый людный день — праздник мимозы, рыбы и вина в первые выходные: оркестры и мажоретки идут через Кумбор, Дженовичи и Баошичи, а гостей угощают жареной рыбой. Завершается всё шуточным судом над Карнавалом.'
     en: Since 1969 Herceg Novi has greeted spring with a fortnight of parades, masked balls and concerts. The big day is the feast of mimosa, fish and wine on the opening weekend, when bands and majorettes march through Kumbor, Đenovići and Baošići and guests are served fried fish. It ends with a mock trial of the Carnival.
   recurrence:
     type: customary
@@ -124,7 +124,7 @@
     ru: Горный забег Boka Bay Trail
     en: Boka Bay Trail
   description:
-    ru: "Забег по горным тропам над заливом с финишем у собора Святого Трифона. В 2025 году было четыре дистанции: от 17 км с набором 800 м до 83 км с набором 4100 м. Нужна регистрация, а для всех дистанций, кроме самой короткой, — опыт горного бега."
+    ru: 'Забег по горным тропам над заливом с финишем у собора Святого Трифона. В 2025 году было четыре дистанции: от 17 км с набором 800 м до 83 км с набором 4100 м. Нужна регистрация, а для всех дистанций, кроме самой короткой, — опыт горного бега.'
     en: A race on the mountain paths above the bay that finishes at St Tryphon's Cathedral. In 2025 there were four courses, from 17 km with 800 m of climbing to 83 km with 4,100 m. Register in advance; all but the shortest call for trail experience.
   recurrence:
     type: customary
@@ -184,8 +184,8 @@
     ru: Триатлон Ocean Lava
     en: Ocean Lava Triathlon
   description:
-    ru: "Триатлон на «половинке»: плавание в заливе у стен Старого города, около 90 км на велосипеде вдоль берега через Пераст и бег по Доброте. Вода в мае холодная, нужен гидрокостюм. Участие по регистрации; на время велоэтапа часть прибрежной дороги перекрывают."
-    en: "A middle-distance triathlon: a swim below the Old Town walls, about 90 km of cycling along the shore through Perast, and a run in Dobrota. The water is cold in May, so bring a wetsuit. Register in advance; part of the bay road closes for the bike leg."
+    ru: 'Триатлон на «половинке»: плавание в заливе у стен Старого города, около 90 км на велосипеде вдоль берега через Пераст и бег по Доброте. Вода в мае холодная, нужен гидрокостюм. Участие по регистрации; на время велоэтапа часть прибрежной дороги перекрывают.'
+    en: 'A middle-distance triathlon: a swim below the Old Town walls, about 90 km of cycling along the shore through Perast, and a run in Dobrota. The water is cold in May, so bring a wetsuit. Register in advance; part of the bay road closes for the bike leg.'
   recurrence:
     type: customary
     start: 05-01
@@ -221,7 +221,7 @@
     ru: Стрельба по петуху в Перасте
     en: Shooting of the Rooster
   description:
-    ru: "Пераст вспоминает победу над турками в 1654 году: играет оркестр, моряки танцуют коло, затем стрелки целятся в петуха, который изображает врага. Победитель получает вышитое полотенце и ставит городу бочонок вина. По обычаю мишенью служит настоящая птица, так что зрелище не для всех."
+    ru: 'Пераст вспоминает победу над турками в 1654 году: играет оркестр, моряки танцуют коло, затем стрелки целятся в петуха, который изображает врага. Победитель получает вышитое полотенце и ставит городу бочонок вина. По обычаю мишенью служит настоящая птица, так что зрелище не для всех.'
     en: Perast recalls its victory over the Ottomans in 1654 with a band, the Boka Navy dance and a shooting contest in which a rooster stands for the enemy. The winner receives an embroidered towel and owes the town a barrel of wine. By custom the target is a real bird, so it is not for everyone.
   recurrence: {type: fixed, start: 05-15}
   town: perast
@@ -361,7 +361,7 @@
     ru: Фестиваль «Барская летопись»
     en: Bar Chronicle (Barski ljetopis)
   description:
-    ru: "Главный летний фестиваль Бара проходит с конца 1980-х: два месяца спектаклей, концертов, выставок и литературных вечеров. С 2003 года в программу входит Средиземноморская книжная ярмарка."
+    ru: 'Главный летний фестиваль Бара проходит с конца 1980-х: два месяца спектаклей, концертов, выставок и литературных вечеров. С 2003 года в программу входит Средиземноморская книжная ярмарка.'
     en: Bar's summer arts festival has run since the late 1980s, with two months of plays, concerts, exhibitions and literary evenings. The Mediterranean Book Fair joined the programme in 2003.
   recurrence:
     type: customary
@@ -662,8 +662,8 @@
     ru: Бокельская ночь
     en: Boka Night
   description:
-    ru: "Карнавал на воде: десятки лодок, превращённых в светящиеся декорации, трижды проходят вдоль набережной перед жюри. Их готовят неделями и часто высмеивают городские новости. Парад начинается около девяти вечера, после него — фейерверк и концерты на площадях."
-    en: "A carnival on the water: dozens of boats, rebuilt as illuminated floats, pass the waterfront and the jury three times. They take weeks to make and often lampoon local affairs. The parade starts around 9 pm, followed by fireworks and concerts in the squares."
+    ru: 'Карнавал на воде: десятки лодок, превращённых в светящиеся декорации, трижды проходят вдоль набережной перед жюри. Их готовят неделями и часто высмеивают городские новости. Парад начинается около девяти вечера, после него — фейерверк и концерты на площадях.'
+    en: 'A carnival on the water: dozens of boats, rebuilt as illuminated floats, pass the waterfront and the jury three times. They take weeks to make and often lampoon local affairs. The parade starts around 9 pm, followed by fireworks and concerts in the squares.'
   recurrence:
     type: customary
     start: 08-16
@@ -730,7 +730,7 @@
     ru: Джазовый фестиваль в Петроваце
     en: Petrovac Jazz Festival
   description:
-    ru: "Несколько вечеров джаза у моря на исходе сезона: играют в основном музыканты из стран бывшей Югославии. Помимо концертов бывают мастер-классы и выставки."
+    ru: 'Несколько вечеров джаза у моря на исходе сезона: играют в основном музыканты из стран бывшей Югославии. Помимо концертов бывают мастер-классы и выставки.'
     en: A few evenings of seaside jazz at the end of the season, mostly by musicians from the former Yugoslavia. Workshops and exhibitions accompany the concerts.
   recurrence:
     type: customary

@@ -8,7 +8,8 @@
   description:
     ru: 1 и 2 января в Черногории не работают; если один из этих дней выпал на воскресенье, добавляется третий выходной. Большинство магазинов закрыто, поэтому продукты покупают 31 декабря. В Будве в эти дни идут концерты у стен Старого города.
     en: 1 and 2 January are days off, with a third added when either is a Sunday. Most shops close, so buy groceries on 31 December. Budva stages concerts outside its Old Town walls.
-  recurrence: {type: fixed, start: 01-01, dayCount: 2, hasSundaySubstitute: true}
+  recurrence:
+    {type: fixed, start: 01-01, dayCount: 2, hasSundaySubstitute: true}
   participation: both
   sources:
     - https://github.com/vacanza/holidays
@@ -23,7 +24,8 @@
   description:
     ru: Первомай (Praznik rada) отмечают два дня, а если праздник задел воскресенье — три. Учреждения и большинство магазинов закрыты. Утром 1 мая в Перасте наряжают майское дерево, и примерно на эти же дни приходится карнавал в Будве.
     en: May Day (Praznik rada) lasts two days, or three when it includes a Sunday. Offices and most shops close. Perast decorates its May tree on the morning of 1 May, and Budva holds its carnival around the same days.
-  recurrence: {type: fixed, start: 05-01, dayCount: 2, hasSundaySubstitute: true}
+  recurrence:
+    {type: fixed, start: 05-01, dayCount: 2, hasSundaySubstitute: true}
   participation: both
   sources:
     - https://github.com/vacanza/holidays
@@ -36,9 +38,10 @@
     ru: День независимости
     en: Independence Day
   description:
-    ru: "Годовщина референдума 21 мая 2006 года: за выход из союза с Сербией проголосовали 55,5% при пороге в 55%. Празднуют два дня, а если один из них воскресенье — три. Учреждения и большинство магазинов закрыты."
+    ru: 'Годовщина референдума 21 мая 2006 года: за выход из союза с Сербией проголосовали 55,5% при пороге в 55%. Празднуют два дня, а если один из них воскресенье — три. Учреждения и большинство магазинов закрыты.'
     en: Marks the referendum of 21 May 2006, when 55.5% voted to leave the union with Serbia, just over the 55% required. It lasts two days, or three when one is a Sunday. Offices and most shops close.
-  recurrence: {type: fixed, start: 05-21, dayCount: 2, hasSundaySubstitute: true}
+  recurrence:
+    {type: fixed, start: 05-21, dayCount: 2, hasSundaySubstitute: true}
   participation: both
   sources:
     - https://github.com/vacanza/holidays
@@ -51,9 +54,10 @@
     ru: День государственности
     en: Statehood Day
   description:
-    ru: "У даты два повода: 13 июля 1878 года Берлинский конгресс признал независимость Черногории, а 13 июля 1941 года страна восстала против оккупантов. По всей стране идут концерты. Даже в разгар сезона большинство магазинов закрывается на два дня, а если один из них воскресенье — на три."
-    en: "Two anniversaries share 13 July: the Congress of Berlin recognised Montenegro in 1878, and the country rose against its occupiers in 1941. There are concerts nationwide. Even at the height of the season most shops close for two days, or three when one is a Sunday."
-  recurrence: {type: fixed, start: 07-13, dayCount: 2, hasSundaySubstitute: true}
+    ru: 'У даты два повода: 13 июля 1878 года Берлинский конгресс признал независимость Черногории, а 13 июля 1941 года страна восстала против оккупантов. По всей стране идут концерты. Даже в разгар сезона большинство магазинов закрывается на два дня, а если один из них воскресенье — на три.'
+    en: 'Two anniversaries share 13 July: the Congress of Berlin recognised Montenegro in 1878, and the country rose against its occupiers in 1941. There are concerts nationwide. Even at the height of the season most shops close for two days, or three when one is a Sunday.'
+  recurrence:
+    {type: fixed, start: 07-13, dayCount: 2, hasSundaySubstitute: true}
   participation: both
   sources:
     - https://github.com/vacanza/holidays
@@ -67,7 +71,7 @@
     ru: День экологического государства
     en: Ecological State Day
   description:
-    ru: "20 сентября 1991 года парламент собрался под открытым небом в Жабляке и провозгласил Черногорию экологическим государством; теперь это записано в конституции. День памятный, но рабочий: всё открыто как обычно."
+    ru: '20 сентября 1991 года парламент собрался под открытым небом в Жабляке и провозгласил Черногорию экологическим государством; теперь это записано в конституции. День памятный, но рабочий: всё открыто как обычно.'
     en: On 20 September 1991 parliament met in the open air at Žabljak and declared Montenegro an ecological state, a commitment now written into the constitution. It is a working day, and everything opens as usual.
   recurrence: {type: fixed, start: 09-20}
   participation: watch
@@ -140,7 +144,7 @@
     ru: День всех святых
     en: All Saints' Day
   description:
-    ru: "Католический праздник (Svi Sveti): верующие идут на мессу и навещают могилы родных. Выходной только у католиков, для остальных день рабочий."
+    ru: 'Католический праздник (Svi Sveti): верующие идут на мессу и навещают могилы родных. Выходной только у католиков, для остальных день рабочий.'
     en: On Svi Sveti Catholics attend Mass and visit family graves. It is a day off for Catholics only, and a working day for everyone else.
   recurrence: {type: fixed, start: 11-01}
   participation: watch
@@ -205,7 +209,7 @@
     ru: Йом-Кипур
     en: Yom Kippur
   description:
-    ru: "День искупления: пост и молитва от заката накануне до следующего вечера. Иудеям в Черногории положены два выходных; для остальных это рабочие дни."
+    ru: 'День искупления: пост и молитва от заката накануне до следующего вечера. Иудеям в Черногории положены два выходных; для остальных это рабочие дни.'
     en: The Day of Atonement is spent in fasting and prayer from sunset on the eve until the next nightfall. The Jewish community has two days off; for everyone else they are working days.
   recurrence: {type: hebrew, month: Tishri, day: 10, dayCount: 2}
   participation: watch
