@@ -336,3 +336,41 @@
     en: >-
       It is ten minutes uphill from the road. Keep to the path, as snakes bask
       among the stones.
+
+- id: osm-way-257501604
+  subcategory: mosque
+  lat: 41.92588
+  lon: 19.2038
+  town: ulcinj
+  name:
+    ru: Мечеть Паши
+    en: Pasha’s Mosque
+    local: Pašina džamija
+  aliases:
+    - Мечеть Али-паши
+    - Пашина джамия
+    - Xhamia e Pashës
+    - Ali Pasha Mosque
+    - Хаммам Улцинь
+    - Ulcinj hammam
+  description:
+    ru: >-
+      Небольшая мечеть стоит на крутой улице под стенами крепости. Рассказывают,
+      что горожане построили её на выручку от того, что выловили из моря, когда
+      шторм разбил осаждавший их венецианский флот.
+    en: >-
+      This small mosque stands on a steep street below the citadel. The story
+      goes that the townspeople paid for it with what they salvaged after a
+      storm wrecked a besieging Venetian fleet.
+  facts:
+    - ru: >-
+        Построена в 1719 году и названа в честь османского адмирала Кылыч
+        Али-паши.
+      en: >-
+        It was built in 1719 and named after the Ottoman admiral Kılıç Ali
+        Pasha.
+    - ru: К мечети примыкает хаммам, который старше её самой.
+      en: The hammam attached to it is older than the mosque itself.
+  tip:
+    ru: Заходите между молитвами и снимайте обувь; женщинам нужен платок.
+    en: Visit between prayers and take off your shoes; women need a headscarf.
