@@ -1,0 +1,86 @@
+import {fileURLToPath} from 'node:url';
+import {createCanvas, GlobalFonts} from '@napi-rs/canvas';
+import {COLORS} from './palette.js';
+
+/** Registers a Noto Sans face under a family name that no system font has. */
+function registerFont(face) {
+  const fileUrl = import.meta.resolve(
+    `@expo-google-fonts/noto-sans/${face}/NotoSans_${face}.ttf`,
+  );
+  const family = `Map${face}`;
+  GlobalFonts.registerFromPath(fileURLToPath(fileUrl), family);
+  return family;
+}
+
+const MEDIUM = registerFont('500Medium');
+const BOLD = registerFont('600SemiBold');
+const ITALIC = registerFont('500Medium_Italic');
+
+const DEFAULTS = {
+  family: MEDIUM,
+  size: 22,
+  color: COLORS.text,
+  halo: COLORS.land,
+  maxZoom: Infinity,
+  padding: 10,
+  repeatDistance: 500,
+};
+const WATER = {family: ITALIC, color: COLORS.waterText, halo: COLORS.water};
+const GREEN = {family: ITALIC, color: COLORS.parkText};
+const MUTED = {color: COLORS.mutedText};
+const STREET = {halo: COLORS.white, padding: 4};
+const SEAT = {family: BOLD, symbol: 'dot', maxSymbolZoom: 10, padding: 3};
+
+/**
+ * Label kinds in descending priority. Lengths are pixels:
+ *
+ * - `padding`: the free space around the label
+ * - `repeatDistance`: the least distance to a label with the same text
+ * - `spacing`: the least distance to a label of the same kind
+ * - `minExtent`: the least size of the labelled area
+ */
+// prettier-ignore
+export const LABEL_STYLES = Object.fromEntries(Object.entries({
+  capital: {...SEAT, size: 30, minZoom: 7, maxZoom: 14},
+  seat: {...SEAT, size: 26, minZoom: 7, maxZoom: 14},
+  country: {size: 26, color: COLORS.mutedText, halo: COLORS.abroad, minZoom: 7, maxZoom: 9},
+  foreignCity: {...MUTED, halo: COLORS.abroad, symbol: 'dot', minZoom: 8, maxZoom: 9},
+  sea: {...WATER, size: 30, minZoom: 7, maxZoom: 9},
+  resort: {size: 24, symbol: 'dot', maxSymbolZoom: 10, padding: 6, minZoom: 9, maxZoom: 15},
+  town: {size: 24, symbol: 'dot', maxSymbolZoom: 10, minZoom: 10, maxZoom: 15},
+  lake: {...WATER, size: 24, minZoom: 8, minExtent: 70},
+  nationalPark: {...GREEN, size: 24, padding: 4, minZoom: 9, maxZoom: 12, minExtent: 60},
+  airport: {...MUTED, minZoom: 11, maxZoom: 15, minExtent: 130},
+  summit: {...MUTED, symbol: 'peak', minZoom: 10, spacing: 280},
+  roadNumber: {symbol: 'shield', halo: COLORS.sand, minZoom: 10, maxZoom: 14, repeatDistance: 800},
+  village: {minZoom: 11, padding: 22},
+  island: {...MUTED, family: ITALIC, minZoom: 11, minExtent: 36},
+  river: {...WATER, halo: COLORS.land, minZoom: 10, repeatDistance: 900},
+  suburb: {...MUTED, size: 24, minZoom: 13, maxZoom: 15, padding: 16},
+  station: {color: COLORS.waterText, symbol: 'dot', minZoom: 14, repeatDistance: 100},
+  square: {...STREET, ...MUTED, minZoom: 16, minExtent: 60},
+  mainStreet: {...STREET, minZoom: 14, repeatDistance: 700},
+  street: {...STREET, minZoom: 15},
+  lane: {...STREET, minZoom: 16},
+  ferry: {...WATER, minZoom: 13},
+  beach: {...MUTED, family: ITALIC, minZoom: 14, minExtent: 50},
+  park: {...GREEN, minZoom: 14, minExtent: 110},
+  peak: {...MUTED, symbol: 'peak', minZoom: 12, spacing: 440},
+  hamlet: {...MUTED, minZoom: 13, padding: 40},
+  cove: {...WATER, minZoom: 14, padding: 20},
+}).map(([kind, overrides], rank) => {
+  const style = {...DEFAULTS, ...overrides};
+  return [kind, {...style, rank, font: `${style.size}px ${style.family}`}];
+}));
+
+const measuringContext = createCanvas(1, 1).getContext('2d');
+const textWidthCache = new Map();
+
+export function measureTextWidth(text, {font}) {
+  const key = `${font} ${text}`;
+  if (!textWidthCache.has(key)) {
+    measuringContext.font = font;
+    textWidthCache.set(key, measuringContext.measureText(text).width);
+  }
+  return textWidthCache.get(key);
+}

@@ -1,0 +1,69 @@
+import {OUTLINE} from '../outline.js';
+
+const CAPITAL_TOWN_ID = 'podgorica';
+// Larger than any overview tile; with the even-odd rule it inverts the rings inside it.
+const WORLD_RING = [0, 30, 40, 30, 40, 55, 0, 55, 0, 30];
+
+// In Montenegrin, as on the road signs.
+// prettier-ignore
+const CONTEXT_LABELS = [
+  ['sea', 'Jadransko more', 41.85, 18.1],
+  ['country', 'HRVATSKA', 43.42, 17.0],
+  ['country', 'BOSNA I HERCEGOVINA', 43.55, 18.1],
+  ['country', 'SRBIJA', 43.55, 20.55],
+  ['country', 'KOSOVO', 42.55, 20.8],
+  ['country', 'ALBANIJA', 41.75, 20.05],
+  ['country', 'SJEVERNA MAKEDONIJA', 41.6, 21.7],
+  ['country', 'ITALIJA', 40.85, 16.3],
+  ['foreignCity', 'Dubrovnik', 42.65, 18.09],
+  ['foreignCity', 'Trebinje', 42.71, 18.34],
+  ['foreignCity', 'Mostar', 43.34, 17.81],
+  ['foreignCity', 'Sarajevo', 43.86, 18.41],
+  ['foreignCity', 'Novi Pazar', 43.14, 20.52],
+  ['foreignCity', 'Skadar', 42.07, 19.52],
+  ['foreignCity', 'Tirana', 41.33, 19.82],
+].map(([kind, text, lat, lon]) => ({kind, text, points: [{lat, lon}]}));
+
+function getTownKind({id, isMunicipalSeat}) {
+  if (id === CAPITAL_TOWN_ID) {
+    return 'capital';
+  }
+  return isMunicipalSeat ? 'seat' : 'resort';
+}
+
+/** The guide's `towns`, in descending importance, and the surroundings of the country. */
+export function listBaseLabels(towns) {
+  return [
+    ...towns.map(town => ({
+      kind: getTownKind(town),
+      text: town.name,
+      points: [town],
+    })),
+    ...CONTEXT_LABELS,
+  ];
+}
+
+export function listBaseShapes({countryRings, landRings, lakeRings}) {
+  return [
+    {kind: 'abroad', paths: [WORLD_RING, ...countryRings]},
+    {kind: 'foreignBorder', paths: OUTLINE.borders},
+    {kind: 'sea', paths: [WORLD_RING, ...landRings]},
+    {kind: 'water', paths: lakeRings},
+  ];
+}
+
+/** A map source of coast, lakes, borders and `towns`, from the committed outline alone. */
+export function buildOverviewSource(towns) {
+  return {
+    shapes: [
+      ...listBaseShapes({
+        countryRings: OUTLINE.montenegro,
+        landRings: OUTLINE.land,
+        lakeRings: OUTLINE.lakes,
+      }),
+      {kind: 'border', paths: OUTLINE.montenegro},
+    ],
+    labels: listBaseLabels(towns),
+    ringsByRegionId: OUTLINE.regions,
+  };
+}
