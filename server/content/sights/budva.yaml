@@ -3,8 +3,8 @@
     - osm-node-6967429992
     - osm-way-36862527
   subcategory: old_town
-  lat: 42.27731
-  lon: 18.83753
+  lat: 42.27826
+  lon: 18.83803
   town: budva
   featured: true
   name:
@@ -434,6 +434,9 @@
       season.
 
 - id: osm-relation-17473580
+  duplicateIds:
+    - osm-way-1167605105
+    - osm-way-1167605107
   subcategory: monastery
   lat: 42.26219
   lon: 18.89777
@@ -511,6 +514,8 @@
         passer-by.
 
 - id: osm-way-161886544
+  duplicateIds:
+    - osm-way-161886546
   subcategory: monastery
   lat: 42.29799
   lon: 18.84449
@@ -687,8 +692,11 @@
       Nikola island to Sveti Stefan.
   facts:
     - ru: >-
-        Форт построен в 1858 году для охраны южной границы Австрийской империи.
-      en: It was built in 1858 to guard the Austrian Empire’s southern border.
+        Форт построен в середине XIX века для охраны южной границы Австрийской
+        империи.
+      en: >-
+        It was built in the mid-19th century to guard the Austrian Empire’s
+        southern border.
     - ru: Разрушили его сами австрийцы, когда уходили.
       en: The Austrians wrecked it themselves when they left.
   tip:

@@ -47,6 +47,8 @@
     en: It is noticeably cooler and wetter here than on the coast.
 
 - id: osm-node-420799598
+  duplicateIds:
+    - osm-way-219105861
   subcategory: monastery
   lat: 42.38784
   lon: 18.92182
@@ -215,6 +217,7 @@
 - id: osm-way-225682563
   duplicateIds:
     - osm-node-2200462665
+    - osm-node-4928280110
   subcategory: church
   lat: 42.3869
   lon: 18.92352
@@ -492,6 +495,8 @@
         fish scales.
 
 - id: osm-node-529467174
+  duplicateIds:
+    - osm-node-4318554889
   subcategory: viewpoint
   lat: 42.36298
   lon: 19.06056

@@ -1,4 +1,7 @@
 - id: osm-way-207524461
+  duplicateIds:
+    - osm-node-6976190085
+    - osm-node-6976191585
   subcategory: monastery
   lat: 42.67478
   lon: 19.03047

@@ -111,6 +111,16 @@
       en: It owes its present look to an Austrian rebuilding in 1833.
 
 - id: osm-way-57782972
+  duplicateIds:
+    - osm-way-960831360
+    - osm-way-960831361
+    - osm-way-960831362
+    - osm-way-960831363
+    - osm-way-960831364
+    - osm-way-960831365
+    - osm-way-960831366
+    - osm-way-960831367
+    - osm-way-960831368
   subcategory: fortress
   lat: 42.45641
   lon: 18.53395

@@ -1,6 +1,7 @@
 - id: osm-way-206609465
   duplicateIds:
     - osm-node-5257837471
+    - osm-way-295635519
   subcategory: monastery
   lat: 42.76614
   lon: 19.39071
@@ -207,6 +208,7 @@
 - id: osm-way-1446758558
   duplicateIds:
     - osm-way-1446758559
+    - osm-way-893812560
   subcategory: ski_resort
   lat: 42.81963
   lon: 19.6331

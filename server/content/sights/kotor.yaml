@@ -217,6 +217,8 @@
       en: Its big neighbour, St Nicholas, is far younger, dating from 1909.
 
 - id: osm-node-3503321474
+  duplicateIds:
+    - osm-way-197926373
   subcategory: museum
   lat: 42.42505
   lon: 18.7714
@@ -664,6 +666,8 @@
       church.
 
 - id: osm-way-35446698
+  duplicateIds:
+    - osm-way-258792475
   subcategory: island
   lat: 42.4856
   lon: 18.69069

@@ -72,6 +72,8 @@
       foot.
 
 - id: osm-node-778392894
+  duplicateIds:
+    - osm-node-1434999374
   subcategory: landmark
   lat: 42.59572
   lon: 19.94597

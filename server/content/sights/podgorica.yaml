@@ -211,6 +211,8 @@
       en: The skull at his feet recalls his Hamlet.
 
 - id: osm-way-175500962
+  duplicateIds:
+    - osm-node-5509448781
   subcategory: palace
   lat: 42.43798
   lon: 19.25026
@@ -322,6 +324,7 @@
 - id: osm-node-717564191
   duplicateIds:
     - osm-way-971962882
+    - osm-node-6902021699
   subcategory: waterfall
   lat: 42.38354
   lon: 19.2792

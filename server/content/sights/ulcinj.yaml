@@ -55,6 +55,7 @@
   duplicateIds:
     - osm-node-778101815
     - osm-way-130226180
+    - osm-way-130226173
   subcategory: museum
   lat: 41.92468
   lon: 19.20147

@@ -305,8 +305,8 @@
       real size. The crag juts over a forested gulf, with the river a turquoise
       thread at the bottom.
   facts:
-    - ru: Высота площадки — 1625 м, примерно на километр выше реки.
-      en: The viewpoint is at 1,625 m, roughly a kilometre above the river.
+    - ru: Вершина Чуреваца находится на высоте 1625 м.
+      en: The top of Ćurevac stands at 1,625 m.
     - ru: На террасе внизу видно село Тепца.
       en: The village of Tepca can be seen on a terrace far below.
   tip:
