@@ -1,4 +1,5 @@
-# checkedOn is the date of the newest evidence for a note, not the date of the last edit.
+# checkedOn is the date of a note's newest source, not the date of the last edit.
+# 2026-01-01 is nominal: it stands for a source dated only 2026, or for undated ones.
 
 - id: registration
   title: {ru: Регистрация, en: Registration}
@@ -34,12 +35,13 @@
 - id: money
   title: {ru: Деньги, en: Money}
   text:
-    ru: В Черногории платят в евро. Вдали от городов банкоматов мало, поэтому перед поездкой в горы или по сёлам снимите наличные.
-    en: Montenegro uses the euro. ATMs are scarce in remote areas, so draw cash before you head for the mountains or the villages.
+    ru: В Черногории платят в евро. Карты принимают в городах и на курортах, но на рынках и в маленьких заведениях нужны наличные. Вдали от городов банкоматов мало, поэтому снимайте деньги до поездки в горы.
+    en: Montenegro uses the euro. Cards are widely accepted in towns and resorts, but markets and small businesses want cash. ATMs are scarce in remote areas, so draw money before you head for the mountains.
   checkedOn: 2026-01-01
   sources:
     - https://www.iexplore.com/articles/travel-guides/europe/montenegro/travel-tips
     - https://www.originaltravel.co.uk/travel-guide/montenegro/travel-advice
+    - https://vayay.co/country/montenegro
 
 - id: water
   title: {ru: Вода из-под крана, en: Tap water}

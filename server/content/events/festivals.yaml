@@ -210,6 +210,7 @@
     en: Nikšić honours its patron saint. A morning liturgy is held in the cathedral endowed by Tsar Nicholas II, and later thousands walk from it in procession through the centre. Pilgrims also gather at Ostrog Monastery, where the saint's relics lie.
   recurrence: {type: fixed, start: 05-12}
   town: niksic
+  placeId: osm-node-9248188917
   participation: join
   sources:
     - http://arhiva.svetigora.com/node/5396
@@ -412,6 +413,7 @@
       ru: обычно в середине июля
       en: usually mid-July
   town: zabljak
+  placeId: osm-way-56693189
   participation: both
   sources:
     - https://arhiva.kodex.me/clanak/145716/pocinje-manifestacija-dani-planinskog-cvijeca
@@ -432,6 +434,7 @@
       ru: обычно в середине июля
       en: usually mid-July
   town: zabljak
+  placeId: osm-way-56693189
   participation: join
   sources:
     - https://www.durmitortrail.run/race-info
@@ -525,10 +528,11 @@
     ru: Гулянье у источников Али-паши
     en: Gathering at Ali Pasha's Springs
   description:
-    ru: В Ильин день до двадцати тысяч человек идут из Гусине к источникам у подножия Проклетия. Ради этой встречи выходцы из здешних мест приезжают со всего света. Днём — ярмарка, музыка и еда, вечером — концерт в центре города.
+    ru: В Ильин день до двадцати тысяч человек идут из Гусине к источникам у подножия гор Проклетие. Ради этой встречи выходцы из здешних мест приезжают со всего света. Днём — ярмарка, музыка и еда, вечером — концерт в центре города.
     en: On St Elijah's Day some twenty thousand people walk from Gusinje to the springs below the Prokletije. Emigrants return from all over the world for the reunion. There is a fair with music and food by day, and a concert in town at night.
   recurrence: {type: fixed, start: 08-02}
   town: gusinje
+  placeId: osm-node-4220097110
   participation: join
   sources:
     - http://deliciousmontenegro.me/2017/03/15/gusinje-summer/
@@ -544,6 +548,7 @@
     en: The village of Gornja Lastva, above Tivat, has held its feast on the first Saturday of August for over fifty years. The Boka Navy dances its kolo in front of the church to the town band, and live music follows. Bad weather can postpone it.
   recurrence: {type: weekday, month: 8, weekday: saturday, ordinal: 1}
   town: tivat
+  placeId: osm-node-420843207
   participation: watch
   sources:
     - https://tivat.travel/feste-manifestacije/lastovo-festivities
@@ -566,6 +571,7 @@
       ru: обычно в первой половине августа
       en: usually in the first half of August
   town: niksic
+  placeId: osm-relation-2351572
   participation: watch
   sources:
     - https://montenegro.org/lake-fest-rock-spectacle-at-the-heart-of-niksic/
@@ -588,6 +594,7 @@
       ru: обычно в августе
       en: usually in August
   town: niksic
+  placeId: osm-way-351486047
   participation: watch
   sources:
     - https://www.pivaratrebjesa.com/bedem-fest-u-niksicu-6-i-7-septembra/
@@ -630,6 +637,7 @@
       ru: обычно в августе
       en: usually in August
   town: herceg-novi
+  placeId: osm-way-145949506
   participation: watch
   sources:
     - https://booking.me/Default.aspx?sifraStranica=1439
@@ -651,6 +659,7 @@
       ru: обычно в середине августа
       en: usually mid-August
   town: herceg-novi
+  placeId: osm-way-145949506
   participation: watch
   sources:
     - https://webalkans.eu/bs/news/eu-support-for-the-16th-guitar-art-summer-fest-in-montenegro
@@ -695,6 +704,7 @@
       ru: обычно в конце августа
       en: usually late August
   town: petrovac
+  placeId: osm-node-705456583
   participation: both
   sources:
     - https://crnagoraapartmani.me/manifestacije-u-budvi-u-2022-godini/
@@ -826,6 +836,7 @@
       ru: обычно в первой половине ноября
       en: usually in the first half of November
   town: podgorica
+  placeId: osm-relation-3085030
   participation: join
   sources:
     - https://podgorica.run/english
@@ -835,10 +846,10 @@
 - id: old-olive-tree-gatherings
   kind: festival
   title:
-    ru: Встречи под Старой маслиной
+    ru: Встречи под Старой оливой
     en: Gatherings under the Old Olive Tree
   description:
-    ru: С 1987 года у Старой маслины в Мировице встречаются детские писатели и школьники со своими стихами и рисунками на тему «Маслина, мир, дружба». В последний день они сажают оливу и опускают в море венок из её ветвей.
+    ru: С 1987 года у Старой оливы в Мировице встречаются детские писатели и школьники со своими стихами и рисунками на тему «Олива, мир, дружба». В последний день они сажают деревце и опускают в море оливковый венок.
     en: Since 1987 children's authors have met schoolchildren at the Old Olive Tree in Mirovica to share poems and drawings on the theme of olive, peace and friendship. On the last day they plant a tree and cast an olive wreath into the sea.
   recurrence:
     type: customary
@@ -848,6 +859,7 @@
       ru: обычно в ноябре
       en: usually in November
   town: bar
+  placeId: osm-node-2269422377
   participation: watch
   sources:
     - https://visitbar.org/indexmanifestacijeen.html
@@ -869,6 +881,7 @@
       ru: обычно в конце ноября
       en: usually late November
   town: stari-bar
+  placeId: osm-way-210722592
   participation: join
   sources:
     - https://en.vijesti.me/news-b/society/732546/olive-grove-is-the-crown-of-Bar-tradition-and-culture

@@ -1,28 +1,34 @@
 import {existsSync, readFileSync} from 'node:fs';
 import path from 'node:path';
-import {parseDocument} from 'yaml';
-import {z} from 'zod';
+import {parse} from 'yaml';
 
 /** Formats one fault of an entry returned by `readContentFile`. */
 export function formatFault({location}, field, message) {
   return `${location}${field ? `, field ${field}` : ''}: ${message}`;
 }
 
+/** Formats a zod path, such as `facts[1].en`. */
+function formatFieldPath(keys) {
+  return keys
+    .map(key => (typeof key === 'number' ? `[${key}]` : `.${key}`))
+    .join('')
+    .slice(1);
+}
+
+/** Returns `{items}`, or `{reason}` when the file is not a YAML list. */
 function parseYamlList(filePath) {
   if (!existsSync(filePath)) {
-    return {messages: ['the file does not exist']};
+    return {reason: 'the file does not exist'};
   }
-  const document = parseDocument(readFileSync(filePath, 'utf8'));
-  if (document.errors.length > 0) {
+  try {
+    const items = parse(readFileSync(filePath, 'utf8'));
+    return Array.isArray(items)
+      ? {items}
+      : {reason: 'expected a list of entries; write [] for none'};
+  } catch (error) {
     // The first line has the reason and the position; the others quote the source.
-    return {
-      messages: document.errors.map(error => error.message.split(':\n')[0]),
-    };
+    return {reason: error.message.split(':\n')[0]};
   }
-  const items = document.toJS();
-  return Array.isArray(items)
-    ? {items, messages: []}
-    : {messages: ['expected a list of entries; write [] for none']};
 }
 
 /**
@@ -32,10 +38,10 @@ function parseYamlList(filePath) {
  *   valid entry gains a `location`; `declaredIds` also has the ids of invalid ones.
  */
 export function readContentFile(contentDirectory, fileName, schema) {
-  const {items = [], messages} = parseYamlList(
+  const {items = [], reason} = parseYamlList(
     path.join(contentDirectory, fileName),
   );
-  const faults = messages.map(message => `${fileName}: ${message}`);
+  const faults = reason ? [`${fileName}: ${reason}`] : [];
   const entries = [];
 
   items.forEach((item, index) => {
@@ -46,7 +52,7 @@ export function readContentFile(contentDirectory, fileName, schema) {
     }
     for (const issue of error?.issues ?? []) {
       faults.push(
-        formatFault({location}, z.core.toDotPath(issue.path), issue.message),
+        formatFault({location}, formatFieldPath(issue.path), issue.message),
       );
     }
   });

@@ -5,11 +5,12 @@ import {runInTransaction} from '../../database/runInTransaction.js';
 import {InputError} from '../../InputError.js';
 import {listPhotoPlaceIds, replacePhotos} from '../../queries/photos.js';
 import {sanitizeLine} from '../../sanitizeText.js';
+import {createLineCell} from '../csv/cells.js';
 import {quoteValue, RowError} from '../csv/csvProblems.js';
 import {readCsvFile} from '../csv/readCsvFile.js';
 import {resizePhoto} from './resizePhoto.js';
 
-const creditSchema = z.string().transform(sanitizeLine);
+const MAX_CREDIT_LENGTH = 200;
 
 function isInDirectory(directory, filePath) {
   const relativePath = path.relative(directory, filePath);
@@ -46,8 +47,8 @@ function createRowSchema(photoDirectory, placeIds) {
         placeId => placeIds.has(placeId),
         'unknown place. Run import:content and import:osm first.',
       ),
-    author: creditSchema,
-    licence: creditSchema,
+    author: createLineCell(MAX_CREDIT_LENGTH),
+    licence: createLineCell(MAX_CREDIT_LENGTH),
     // For the operator's own records; neither is stored.
     subject: z.string().optional(),
     source: z.string().optional(),
