@@ -17,6 +17,8 @@ CREATE TABLE towns (
 -- Each source of places has its own table, so that an import replaces only its own rows.
 CREATE TABLE osm_places (
   id text PRIMARY KEY,
+  -- The OSM objects merged into this place. The object that gave the id may have vanished.
+  member_ids text[] NOT NULL DEFAULT '{}',
   category text NOT NULL,
   subcategory text NOT NULL,
   name_ru text NOT NULL,
@@ -79,6 +81,29 @@ CREATE TABLE operator_places (
   is_hidden boolean
 );
 
+-- The OSM places that are an editorial sight under another id. import:osm merges these itself,
+-- by finer rules; this view covers the sights that import:content has added since.
+CREATE VIEW editorial_twins AS
+SELECT unnest(duplicate_ids) AS id FROM editorial_places
+UNION
+SELECT osm.id
+FROM osm_places osm, unnest(osm.member_ids) AS member_id
+WHERE member_id IN (SELECT unnest(duplicate_ids || id) FROM editorial_places)
+UNION
+SELECT osm.id
+FROM (
+  SELECT *, lower(unnest(ARRAY[name_local, name_en, name_ru] || aliases)) AS name
+  FROM editorial_places
+) ed
+JOIN (
+  SELECT *, lower(unnest(ARRAY[name_local, name_en, name_ru])) AS name
+  FROM osm_places WHERE category = 'sight' OR subcategory = 'settlement'
+) osm USING (name)
+WHERE (osm.subcategory IN (ed.subcategory, 'landmark')
+    OR (osm.subcategory, ed.subcategory) = ('settlement', 'town'))
+  -- About 300 m.
+  AND abs(osm.lat - ed.lat) < 0.0027 AND abs(osm.lon - ed.lon) < 0.0037;
+
 -- Operator fields override editorial ones, which override OSM's.
 CREATE VIEW places AS
 SELECT * FROM (
@@ -86,10 +111,10 @@ SELECT * FROM (
     id,
     COALESCE(op.category, CASE WHEN ed.id IS NOT NULL THEN 'sight' END, osm.category) AS category,
     COALESCE(op.subcategory, ed.subcategory, osm.subcategory) AS subcategory,
-    COALESCE(op.name_ru, ed.name_ru, osm.name_ru) AS name_ru,
-    COALESCE(op.name_en, ed.name_en, osm.name_en) AS name_en,
-    COALESCE(op.name_local, ed.name_local, osm.name_local) AS name_local,
-    COALESCE(ed.aliases, '{}') || COALESCE(osm.aliases, '{}') AS aliases,
+    COALESCE(op.name_ru, ed.name_ru, town.name_ru, osm.name_ru) AS name_ru,
+    COALESCE(op.name_en, ed.name_en, town.name_en, osm.name_en) AS name_en,
+    COALESCE(op.name_local, ed.name_local, town.name, osm.name_local) AS name_local,
+    COALESCE(ed.aliases, '{}') || COALESCE(town.aliases, '{}') || COALESCE(osm.aliases, '{}') AS aliases,
     COALESCE(op.desc_ru, ed.desc_ru, '') AS desc_ru,
     COALESCE(op.desc_en, ed.desc_en, '') AS desc_en,
     COALESCE(ed.facts_ru, '{}') AS facts_ru,
@@ -108,17 +133,25 @@ SELECT * FROM (
     op.price_level,
     ed.id IS NOT NULL AS is_editorial,
     COALESCE(ed.is_featured, false) AS is_featured,
-    GREATEST(CASE WHEN ed.is_featured THEN 3 WHEN ed.id IS NOT NULL THEN 2 END, osm.prominence, 0) AS prominence
+    CASE
+      WHEN ed.is_featured OR town.is_municipal_seat THEN 3
+      WHEN ed.id IS NOT NULL OR town.osm_id IS NOT NULL THEN 2
+      ELSE COALESCE(osm.prominence, 0)
+    END AS prominence
   FROM osm_places osm
   FULL JOIN editorial_places ed USING (id)
   FULL JOIN operator_places op USING (id)
+  -- A settlement that is one of the towns takes the town's names.
+  LEFT JOIN (
+    SELECT osm_id, name, name_ru, name_en, aliases, is_municipal_seat FROM towns
+  ) town ON town.osm_id = id
   WHERE op.is_hidden IS NOT TRUE
-    AND id NOT IN (SELECT unnest(duplicate_ids) FROM editorial_places)
+    AND (ed.id IS NOT NULL OR id NOT IN (SELECT id FROM editorial_twins))
 ) merged
 -- A correction whose OSM object has vanished is incomplete, and is left out.
 WHERE (category, subcategory, name_ru, name_en, name_local, lat, lon, town_id) IS NOT NULL;
 
 -- Down Migration
 
-DROP VIEW places;
+DROP VIEW places, editorial_twins;
 DROP TABLE operator_places, editorial_places, osm_places, towns;

@@ -1,0 +1,119 @@
+import {capitalize, foldText} from './cleanName.js';
+import {transcribeToRussian} from './transcribeToRussian.js';
+
+function compileEntries(rows) {
+  return rows.map(([source, ru, en, gender]) => ({
+    pattern: new RegExp(`^(?:${source})$`),
+    ru,
+    en,
+    gender,
+  }));
+}
+
+// Folded spellings in any case and language, the Russian genitive, English and gender.
+// prettier-ignore
+const SAINTS = compileEntries([
+  ['nikol[ae]|nicolo|nicholas|nikolaja', 'Николая', 'Nicholas'],
+  ['jovana?|ivana?|giovanni|john', 'Иоанна', 'John'],
+  ['d[j]?ord[j]?[ea]|georgi(ja|je|e)|giorgio|george|jurja', 'Георгия', 'George'],
+  ['petar|petra|pietro|peter', 'Петра', 'Peter'], ['pavl[ae]|paul', 'Павла', 'Paul'],
+  ['ilij[ae]|ilja|elias|elijah', 'Илии', 'Elijah'], ['sav[ae]', 'Саввы', 'Sava'],
+  ['miha[ij]l[ao]?|mihovila?|michael', 'Михаила', 'Michael'], ['tom[ae]|thomas', 'Фомы', 'Thomas'],
+  ['st(e|je)[fvp]ana?|scepana?', 'Стефана', 'Stephen'], ['andrij[ae]|andrew', 'Андрея', 'Andrew'],
+  ['ant[uo]na?|antonij[ae]', 'Антония', 'Anthony'], ['luk[ae]', 'Луки', 'Luke'],
+  ['vasilij[ae]', 'Василия', 'Basil'], ['tri[fp]una?', 'Трифона', 'Tryphon'],
+  ['jeremij[ae]', 'Иеремии', 'Jeremiah'], ['dimitrij[ae]', 'Димитрия', 'Demetrius'],
+  ['pantel(ij[ae]|e[ij]mona?)', 'Пантелеимона', 'Panteleimon'], ['srdja?n?a?', 'Сергия', 'Sergius'],
+  ['simeona?', 'Симеона', 'Simeon'], ['mark[oa]', 'Марка', 'Mark'], ['rok[oa]?', 'Роха', 'Roch'],
+  ['mat(ej|eja|ije|ija)', 'Матфея', 'Matthew'], ['vid|vida', 'Вита', 'Vitus'],
+  ['kozm[ae]|kuzm[ae]', 'Космы', 'Cosmas'], ['damjana?', 'Дамиана', 'Damian'],
+  ['kirika', 'Кирика', 'Cyricus'], ['julite', 'Иулитты', 'Julitta'], ['min[ae]', 'Мины', 'Menas'],
+  ['jeronima?', 'Иеронима', 'Jerome'], ['leopolda?', 'Леопольда', 'Leopold'],
+  ['vladimira?', 'Владимира', 'Vladimir'], ['h?aritona?', 'Харитона', 'Chariton'],
+  ['spiridona?', 'Спиридона', 'Spyridon'], ['josipa?', 'Иосифа', 'Joseph'],
+  ['franj[eoa]', 'Франциска', 'Francis'], ['lazara?', 'Лазаря', 'Lazarus'],
+  ['eustahij[ae]|jevstatij[ae]', 'Евстафия', 'Eustace'], ['atanasij[ae]', 'Афанасия', 'Athanasius'],
+  ['aleksand(ar|ra)', 'Александра', 'Alexander'], ['konstantina?', 'Константина', 'Constantine'],
+  ['petk[ae]|paraskev[ae]|venerand[ae]', 'Параскевы', 'Paraskeva', 'f'],
+  ['ne(dj|d)elj[ae]|domenica', 'Недели', 'Nedelja', 'f'], ['ann?[ae]', 'Анны', 'Anne', 'f'],
+  ['marij[ae]|maria|mary', 'Марии', 'Mary', 'f'], ['varvar[ae]|barbar[ae]', 'Варвары', 'Barbara', 'f'],
+  ['tekl[ae]', 'Фёклы', 'Thecla', 'f'], ['klar[ae]', 'Клары', 'Clare', 'f'],
+  ['katarin[ae]|ekaterin[ae]', 'Екатерины', 'Catherine', 'f'], ['jelen[ae]', 'Елены', 'Helen', 'f'],
+]);
+
+// prettier-ignore
+const EPITHETS = compileEntries([
+  ['krstitelja?', 'Крестителя', 'the Baptist'], ['bogoslova?', 'Богослова', 'the Theologian'],
+  ['ostrosk(i|oga?)', 'Острожского', 'of Ostrog'], ['cetinjsk(i|oga?)', 'Цетинского', 'of Cetinje'],
+  ['padovansk(i|oga?)', 'Падуанского', 'of Padua'], ['nevsk(i|oga?)', 'Невского', 'Nevsky'],
+  ['mirotociv(i|oga?)', 'Мироточивого', 'the Myrrh-Streaming'], ['i|and', 'и', 'and'],
+]);
+
+// Feasts and other dedications that are not a saint's name, matched against the whole rest of a name.
+// prettier-ignore
+const FEASTS = compileEntries([
+  ['uspenj[ae]( pres\\w+)?( bogorodice)?|velik[ae] gospo\\w+', 'Успения Богородицы', 'the Dormition'],
+  ['rodjenj[ae]( pres\\w+)? bogorodice|mal[ae] gospo\\w+', 'Рождества Богородицы', 'the Nativity of the Virgin'],
+  ['pokrova?( pres\\w+)?( bogorodice)?', 'Покрова Богородицы', 'the Intercession'],
+  ['vavedenj[ae]( pres\\w+)?( bogorodice)?', 'Введения Богородицы', 'the Presentation of the Virgin'],
+  ['(presvet[ae] )?bogorodic[ae]|gosp[ae]|gospodj[ae]|blazene djevice marije', 'Богородицы', 'Our Lady'],
+  ['(presvet\\w+ )?troji[cs]\\w+', 'Святой Троицы', 'the Holy Trinity'],
+  ['preobrazenj[ae]( gospodnjeg?| hristovog?)?', 'Преображения Господня', 'the Transfiguration'],
+  ['vaznesenj[ae]( gospodnjeg?| hristovog?)?', 'Вознесения Господня', 'the Ascension'],
+  ['hristovog vaskrsenja|vaskrsenj[ae]( hristovog?)?', 'Воскресения Христова', 'the Resurrection'],
+  ['spasa?', 'Святого Спаса', 'the Holy Saviour'], ['duha?', 'Святого Духа', 'the Holy Spirit'],
+  ['(casnog )?(krsta?|kriza?)|croce', 'Святого Креста', 'the Holy Cross'],
+  ['presvetog srca isusovog', 'Святейшего Сердца Иисуса', 'the Sacred Heart'],
+  ['tutti santi|svih svetih', 'Всех Святых', 'All Saints'],
+  ['gosp[ae] od ruzarija', 'Богоматери Розария', 'Our Lady of the Rosary'],
+  ['gosp[ae] od andjela', 'Богоматери Ангелов', 'Our Lady of the Angels'],
+  ['gosp[ae] od milosrdja', 'Богоматери Милосердия', 'Our Lady of Mercy'],
+]);
+
+const SAINT_MARKER_PATTERN = /^(sv|svet(i|a|e|oga?|ih)|sta?|san|santa|saint)$/;
+const OMITTED_WORD_PATTERN =
+  /^(of|the|apostola?|arhan(g|dj)ela?|archangel|arhidjakona|(veliko)?mucenika|proroka|oca)$/;
+
+function findEntry(entries, text) {
+  return entries.find(({pattern}) => pattern.test(foldText(text)));
+}
+
+function translateSaints(words) {
+  const entries = words.map(
+    word =>
+      findEntry([...SAINTS, ...EPITHETS], word) ?? {
+        ru: transcribeToRussian(word),
+        en: word,
+      },
+  );
+  const isPlural = entries.some(entry => entry.en === 'and');
+  const singularTitle = entries[0].gender === 'f' ? 'Святой' : 'Святого';
+  const joinWords = language => entries.map(entry => entry[language]).join(' ');
+  return {
+    ru: `${isPlural ? 'Святых' : singularTitle} ${capitalize(joinWords('ru'))}`,
+    en: `${isPlural ? 'Sts' : 'St'} ${joinWords('en')}`,
+  };
+}
+
+/**
+ * Translates `Sv. Nikole` into `{ru: 'Святого Николая', en: 'St Nicholas'}`.
+ * Null when `text` names neither a known saint nor a feast.
+ */
+export function translateDedication(text) {
+  const allWords = text.replace(/\(.*?\)/g, '').match(/[\p{L}\d]+/gu) ?? [];
+  const words = allWords.filter(
+    word =>
+      !SAINT_MARKER_PATTERN.test(foldText(word)) &&
+      !OMITTED_WORD_PATTERN.test(foldText(word)),
+  );
+  const hasSaintMarker = allWords.some(word =>
+    SAINT_MARKER_PATTERN.test(foldText(word)),
+  );
+  const feast =
+    findEntry(FEASTS, words.join(' ')) ?? findEntry(FEASTS, allWords.join(' '));
+  if (feast) {
+    return {ru: feast.ru, en: feast.en};
+  }
+  const startsWithSaint = words.length > 0 && findEntry(SAINTS, words[0]);
+  return hasSaintMarker && startsWithSaint ? translateSaints(words) : null;
+}

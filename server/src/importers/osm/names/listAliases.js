@@ -1,0 +1,34 @@
+import {cleanName, foldText} from './cleanName.js';
+import {transliterateToLatin} from '../../../osm/latinName.js';
+
+// prettier-ignore
+const ALIAS_KEYS = [
+  'name', 'name:ru', 'name:en', 'name:sq', 'name:sr', 'brand', 'short_name', 'alt_name',
+  'alt_name:en', 'alt_name:ru', 'alt_name:sq', 'loc_name', 'old_name', 'official_name',
+  'int_name', 'iata',
+];
+const MAX_ALIAS_COUNT = 6;
+
+/**
+ * The other names in `tagSets`, for search. A name that differs from one of
+ * `names` only in case, diacritics or punctuation adds nothing and is left out.
+ */
+export function listAliases(tagSets, names) {
+  const foldedNames = new Set([names.ru, names.en, names.local].map(foldText));
+  const aliases = [];
+  for (const key of ALIAS_KEYS) {
+    const texts = tagSets.flatMap(tags => tags[key]?.split(/;| [-–/] /) ?? []);
+    for (const alias of texts.map(cleanName).filter(Boolean)) {
+      const foldedAlias = foldText(alias);
+      // Thousands of `name:sr` values are the name in the other script, which search handles itself.
+      const isScriptVariant =
+        key === 'name:sr' &&
+        foldedNames.has(foldText(transliterateToLatin(alias)));
+      if (!foldedNames.has(foldedAlias) && !isScriptVariant) {
+        foldedNames.add(foldedAlias);
+        aliases.push(alias);
+      }
+    }
+  }
+  return aliases.slice(0, MAX_ALIAS_COUNT);
+}
