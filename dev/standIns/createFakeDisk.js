@@ -116,10 +116,16 @@ export function createFakeDisk({rootPath, files, onChange}) {
       if (hasEntry(targetPath)) {
         throw createDiskError('EEXIST', targetPath);
       }
-      for (const path of [sourcePath, ...listDescendants(sourcePath)]) {
-        const value = files.get(path);
-        setEntry(path, undefined);
-        setEntry(targetPath + path.slice(sourcePath.length), value);
+      const paths = [sourcePath, ...listDescendants(sourcePath)];
+      const getNewPath = path => targetPath + path.slice(sourcePath.length);
+      for (const path of paths) {
+        files.set(getNewPath(path), files.get(path));
+        files.delete(path);
+      }
+      // A rename is atomic, so no listener sees it half done.
+      for (const path of paths) {
+        onChange?.(path, undefined);
+        onChange?.(getNewPath(path), files.get(getNewPath(path)));
       }
     },
 

@@ -12,8 +12,6 @@ export function createItemInstaller(
   {id, contentInstaller},
 ) {
   const stagingDirectory = files.getStagingDirectory(id);
-  // Null means nothing is active; undefined means not known.
-  let activeSha256;
 
   const getDirectory = sha256 => files.getInstallationDirectory(id, sha256);
   const toInstallation = ({version, sha256}) => ({
@@ -44,16 +42,11 @@ export function createItemInstaller(
     throwIfAborted(signal);
   }
 
-  /** `artifact` is null when nothing is installed. */
+  /** Safe to repeat. `artifact` is null when nothing is installed. */
   async function activateArtifact(artifact) {
-    const sha256 = artifact?.sha256 ?? null;
-    if (sha256 !== activeSha256) {
-      activeSha256 = undefined;
-      await contentInstaller?.activateInstallation(
-        artifact && toInstallation(artifact),
-      );
-      activeSha256 = sha256;
-    }
+    await contentInstaller?.activateInstallation(
+      artifact && toInstallation(artifact),
+    );
   }
 
   return {

@@ -1,7 +1,6 @@
 import {rejectOnAbort, rejectOnTimeout} from './abortable';
+import {CHUNK_SIZE_BYTES} from './chunkSize';
 import {ArtifactGoneError, DownloadError} from './DownloadError';
-
-export const CHUNK_SIZE_BYTES = 1024 * 1024;
 
 const IDLE_TIMEOUT_MS = 15 * 1000;
 // Long enough for one chunk at 50 kbit/s.
