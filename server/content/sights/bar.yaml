@@ -198,6 +198,7 @@
 - id: osm-way-258614035
   duplicateIds:
     - osm-node-2637258540
+    - osm-relation-17341981
   subcategory: fortress
   lat: 42.15054
   lon: 19.03123
@@ -570,6 +571,8 @@
       knees.
 
 - id: osm-way-56469460
+  duplicateIds:
+    - osm-way-169541440
   subcategory: beach
   lat: 42.162
   lon: 19.22421

@@ -45,6 +45,8 @@
       ask near the Citadel.
 
 - id: osm-way-161896444
+  duplicateIds:
+    - osm-node-6550987767
   subcategory: fortress
   lat: 42.27701
   lon: 18.83817

@@ -1,4 +1,6 @@
 - id: osm-node-255351379
+  duplicateIds:
+    - osm-way-167047843
   subcategory: old_town
   lat: 42.38963
   lon: 18.92461

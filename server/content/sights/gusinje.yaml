@@ -155,6 +155,7 @@
   duplicateIds:
     - osm-node-8014258888
     - osm-node-8018833687
+    - osm-node-5103071522
   subcategory: viewpoint
   lat: 42.51386
   lon: 19.76649

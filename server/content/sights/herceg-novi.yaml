@@ -1,6 +1,7 @@
 - id: osm-node-123858919
   duplicateIds:
     - osm-node-6874093257
+    - osm-relation-2187904
   subcategory: old_town
   lat: 42.45176
   lon: 18.53675
@@ -121,6 +122,8 @@
     - osm-way-960831366
     - osm-way-960831367
     - osm-way-960831368
+    - osm-way-960831369
+    - osm-way-960831370
   subcategory: fortress
   lat: 42.45641
   lon: 18.53395

@@ -48,6 +48,8 @@
       evening.
 
 - id: osm-way-165389709
+  duplicateIds:
+    - osm-way-305481242
   subcategory: church
   lat: 42.42417
   lon: 18.77154
@@ -617,6 +619,7 @@
   duplicateIds:
     - osm-way-35446735
     - osm-node-6819413185
+    - osm-way-206541724
   subcategory: church
   lat: 42.4867
   lon: 18.68874

@@ -72,6 +72,7 @@
 - id: osm-way-1364470106
   duplicateIds:
     - osm-node-6420988511
+    - osm-node-6420988510
   subcategory: museum
   lat: 42.43763
   lon: 18.69367
