@@ -34,9 +34,9 @@ async function replaceSamples({pool, runServerCommand}) {
 
 async function countSamples(pool) {
   const {rows} = await pool.query(
-    `SELECT (SELECT count(*) FROM operator_places WHERE id LIKE $1) AS places,
-       (SELECT count(*) FROM reviews WHERE id LIKE $1) AS reviews,
-       (SELECT count(*) FROM ads WHERE id LIKE $1) AS ads`,
+    `SELECT (SELECT count(*)::integer FROM operator_places WHERE id LIKE $1) AS places,
+       (SELECT count(*)::integer FROM reviews WHERE id LIKE $1) AS reviews,
+       (SELECT count(*)::integer FROM ads WHERE id LIKE $1) AS ads`,
     [SAMPLE_ID_PATTERN],
   );
   return rows[0];
