@@ -1,3 +1,5 @@
+import {stripVTControlCharacters} from 'node:util';
+
 const LINE_BREAK_PATTERN = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
 const CONTROL_CHARACTER_PATTERN = /(?![\n\t])[\p{Cc}\p{Bidi_Control}]/gu;
 
@@ -6,7 +8,7 @@ const CONTROL_CHARACTER_PATTERN = /(?![\n\t])[\p{Cc}\p{Bidi_Control}]/gu;
  * terminal executes escape sequences. Line breaks and tabs are kept.
  */
 export function sanitizeText(text) {
-  return text
+  return stripVTControlCharacters(text)
     .replace(LINE_BREAK_PATTERN, '\n')
     .replace(CONTROL_CHARACTER_PATTERN, '')
     .trim();

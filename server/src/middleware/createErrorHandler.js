@@ -8,12 +8,17 @@ const CLIENT_ERROR_CODES = {
 };
 const RETRY_AFTER_SECONDS = 5;
 
+// The validator's own message omits the name of an unexpected property.
+function formatViolation({path, message}) {
+  return `${path}: ${message}`;
+}
+
 function describeError(error) {
   if (error.status >= 400 && error.status < 500) {
     return {
       status: error.status,
       code: CLIENT_ERROR_CODES[error.status] ?? 'invalid_request',
-      message: error.message,
+      message: error.errors?.map(formatViolation).join('; ') ?? error.message,
     };
   }
   if (isDatabaseUnavailableError(error)) {

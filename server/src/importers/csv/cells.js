@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {sanitizeLine} from '../../sanitizeText.js';
 
 // No column holds a number of 1,000 or more, so a separator is always decimal.
-const DECIMAL_PATTERN = /^[+-]?(\d+([.,]\d*)?|[.,]\d+)$/;
+const DECIMAL_PATTERN = /^[+-]?(\d+([.,]\d*)?|[.,]\d+)(e[+-]?\d+)?$/i;
 const TRUE_WORDS = ['yes', 'y', 'true', '1', 'да', 'истина', 'da'];
 const FALSE_WORDS = ['no', 'n', 'false', '0', 'нет', 'ложь', 'ne'];
 const MAX_URL_LENGTH = 500;

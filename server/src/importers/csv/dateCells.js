@@ -5,6 +5,12 @@ const YEAR_FIRST_PATTERN = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)$/;
 // Montenegrin puts a dot after the year too. Dotted dates are day first in every locale.
 const DOTTED_PATTERN = /^(\d\d?)\. ?(\d\d?)\. ?(\d{4}|\d\d)\.?$/;
 const YEAR_LAST_PATTERN = /^(\d\d?)[-/](\d\d?)[-/](\d{4})$/;
+const MONTH_NAME_PATTERN = /^(\d\d?)[- ]([a-z]{3,})[- ](\d{4})$/i;
+// prettier-ignore
+const MONTH_NAMES = [
+  'january', 'february', 'march', 'april', 'may', 'june',
+  'july', 'august', 'september', 'october', 'november', 'december',
+];
 const TIME_SUFFIX_PATTERN =
   /[T ]((?:[01]?\d|2[0-3]):[0-5]\d(?::[0-5]\d(?:\.\d{1,6})?)?) ?(Z|[+-](?:0\d|1[0-4]):?[0-5]\d)?$/;
 const MIDNIGHT_PATTERN = /^[0:.]+$/;
@@ -34,6 +40,14 @@ function listDateReadings(text) {
   if (yearLast) {
     const [, first, second, year] = yearLast;
     return [formatDate(year, second, first), formatDate(year, first, second)];
+  }
+  const named = MONTH_NAME_PATTERN.exec(text);
+  if (named) {
+    const [, day, monthName, year] = named;
+    const monthIndex = MONTH_NAMES.findIndex(name =>
+      name.startsWith(monthName.toLowerCase()),
+    );
+    return [formatDate(year, String(monthIndex + 1), day)];
   }
   return [];
 }

@@ -3,7 +3,7 @@ import {InputError} from '../../InputError.js';
 import {sanitizeText} from '../../sanitizeText.js';
 import {RowError} from './csvProblems.js';
 
-export const MAX_ROW_COUNT = 50_000;
+const MAX_ROW_COUNT = 50_000;
 const MAX_HEADER_ROW_NUMBER = 20;
 const DELIMITERS = [',', ';', '\t'];
 // UTF-8 decoding yields U+FFFD for an invalid byte, and NUL for UTF-16 text.
@@ -66,6 +66,13 @@ function assertDecoded(text, delimiter) {
   });
 }
 
+// Cells that look the same must be equal, because row ids are derived from them.
+function normalizeCell(cell) {
+  return sanitizeText(cell)
+    .normalize()
+    .replace(/\p{Zs}/gu, ' ');
+}
+
 function parseStrictly(text, delimiter) {
   try {
     // Google Sheets does not escape quotes in tab-separated files.
@@ -94,7 +101,7 @@ export function parseCsvRecords(text, columnNames) {
   assertDecoded(text, delimiter);
   const records = parseStrictly(text, delimiter).map((cells, index) => ({
     rowNumber: index + 1,
-    cells: cells.map(cell => sanitizeText(cell).normalize()),
+    cells: cells.map(normalizeCell),
   }));
   if (headerIndex === -1) {
     throw new InputError(

@@ -3,7 +3,7 @@ import {InputError} from '../../InputError.js';
 import {mapRows, quoteValue, RowError} from './csvProblems.js';
 import {findColumnName, parseCsvRecords} from './parseCsvRecords.js';
 
-export const MAX_FILE_SIZE_BYTES = 10_000_000;
+const MAX_FILE_SIZE_BYTES = 10_000_000;
 
 async function readText(filePath) {
   const throwInputError = error => {
@@ -86,13 +86,11 @@ function readRow({rowNumber, cells}, header, rowSchema) {
   const cellsByColumn = getCellsByColumn(cells, header);
   const {data, error} = rowSchema.safeParse(cellsByColumn);
   if (error) {
-    const [{path, message, code}] = error.issues;
+    const [{path, message}] = error.issues;
     const cell = cellsByColumn[path[0]];
     const reason = cell
       ? `${quoteValue(cell)}: ${message}`
-      : code === 'custom'
-        ? message
-        : 'a value is required';
+      : 'a value is required';
     throw new RowError({rowNumber, column: path[0], reason});
   }
   return {rowNumber, values: data};
