@@ -1,8 +1,14 @@
+const {readdirSync} = require('node:fs');
+const path = require('node:path');
 const {hashFiles} = require('./hashFiles');
+const {SERVER_DIRECTORY} = require('./paths');
 
-// Every step depends on the server's code, as well as on its own input.
+// Every step depends on the server's code, except the part that only answers requests.
+const HTTP_ONLY_ENTRIES = ['createApp.js', 'middleware', 'routes'];
 const SERVER_CODE_PATHS = [
-  'server/src',
+  ...readdirSync(path.join(SERVER_DIRECTORY, 'src'))
+    .filter(name => !HTTP_ONLY_ENTRIES.includes(name))
+    .map(name => `server/src/${name}`),
   'server/migrations',
   'server/package-lock.json',
 ];
