@@ -1,3 +1,5 @@
+// A query that runs on every request has a `name`, so that each connection plans it once.
+
 export async function listFoodPlaceIds(database) {
   const {rows} = await database.query(
     `SELECT id FROM places WHERE category = 'food'`,
@@ -6,24 +8,27 @@ export async function listFoodPlaceIds(database) {
 }
 
 export async function listApprovedReviews(database, {placeId, limit}) {
-  const {rows} = await database.query(
-    `SELECT id, text, author, created_at AS "createdAt", score
+  const {rows} = await database.query({
+    name: 'listApprovedReviews',
+    text: `SELECT id, text, author, score,
+       to_char(created_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "createdAt"
      FROM reviews
      WHERE place_id = $1 AND status = 'approved'
      ORDER BY created_at DESC, id
      LIMIT $2`,
-    [placeId, limit],
-  );
+    values: [placeId, limit],
+  });
   return rows;
 }
 
 /** Returns false, and stores nothing, when a review with this id exists. */
 export async function insertPendingReview(database, review) {
-  const {rowCount} = await database.query(
-    `INSERT INTO reviews (id, place_id, status, score, price_level, text, author, created_at)
+  const {rowCount} = await database.query({
+    name: 'insertPendingReview',
+    text: `INSERT INTO reviews (id, place_id, status, score, price_level, text, author, created_at)
      VALUES ($1, $2, 'pending', $3, $4, $5, $6, $7)
      ON CONFLICT (id) DO NOTHING`,
-    [
+    values: [
       review.id,
       review.placeId,
       review.score,
@@ -32,15 +37,16 @@ export async function insertPendingReview(database, review) {
       review.author,
       review.createdAt,
     ],
-  );
+  });
   return rowCount === 1;
 }
 
 export async function findReviewStatus(database, id) {
-  const {rows} = await database.query(
-    'SELECT status FROM reviews WHERE id = $1',
-    [id],
-  );
+  const {rows} = await database.query({
+    name: 'findReviewStatus',
+    text: 'SELECT status FROM reviews WHERE id = $1',
+    values: [id],
+  });
   return rows[0]?.status;
 }
 

@@ -2,7 +2,7 @@ import {randomInt} from 'node:crypto';
 import {Router} from 'express';
 import {listRunningAds} from '../queries/ads.js';
 import {getLocalDate} from '../time.js';
-import {cacheBriefly} from './cacheBriefly.js';
+import {cacheBriefly} from './caching.js';
 
 /** Picks at random among the matching campaigns; targeted ones take precedence. */
 function selectAd(ads, {language, townId, category}) {

@@ -2,6 +2,7 @@ import {Router} from 'express';
 import {HttpError} from '../HttpError.js';
 import {listArtifacts} from '../queries/artifacts.js';
 import {REGIONS} from '../regions.js';
+import {coalesceCalls} from './caching.js';
 
 const FILE_HEADERS = {
   'Cache-Control': 'public, max-age=31536000, immutable, no-transform',
@@ -45,9 +46,12 @@ function serializeManifest(artifacts) {
 
 export function createArtifactRouter({pool, config}) {
   const router = Router();
+  const getManifest = coalesceCalls(async () =>
+    serializeManifest(await listArtifacts(pool)),
+  );
 
   router.get('/manifest', async (request, response) => {
-    response.json(serializeManifest(await listArtifacts(pool)));
+    response.json(await getManifest());
   });
 
   // Needs no database, so downloads continue through an outage.

@@ -8,10 +8,10 @@ import {
   listFoodPlaceIds,
 } from '../queries/reviews.js';
 import {sanitizeLine, sanitizeText} from '../sanitizeText.js';
-import {cacheBriefly} from './cacheBriefly.js';
+import {cacheBriefly} from './caching.js';
 
 function serializeReview({id, text, author, createdAt, score}) {
-  return {id, text, author, createdAt: createdAt.toISOString(), score};
+  return {id, text, author, createdAt, score};
 }
 
 export function createReviewRouter({pool, clock, config}) {

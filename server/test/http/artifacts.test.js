@@ -101,3 +101,11 @@ test('the request limit does not apply to downloads', async t => {
   await api.get('/manifest').expect(200);
   await api.get(FILE_PATH).expect(200);
 });
+
+test('the manifest shows a publication on the next request', async t => {
+  const server = await startPublishedApi(t);
+  await server.api.get('/manifest').expect(200);
+  await publishTestArtifacts(server, {guide: 'newer content'});
+  const {body} = await server.api.get('/manifest').expect(200);
+  assert.equal(body.bundle.version, 2);
+});

@@ -3,7 +3,7 @@ import {test} from 'node:test';
 import {createPool} from '../../src/database/createPool.js';
 import {runInTransaction} from '../../src/database/runInTransaction.js';
 import {lockArtifacts} from '../../src/queries/artifacts.js';
-import {CACHE_TTL_MS} from '../../src/routes/cacheBriefly.js';
+import {CACHE_TTL_MS} from '../../src/routes/caching.js';
 import {createServerFixture} from '../support/createServerFixture.js';
 import {publishTestArtifacts} from '../support/publishTestArtifacts.js';
 import {startTcpProxy} from '../support/startTcpProxy.js';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
 import {moderateReviews} from '../../src/moderation/moderateReviews.js';
-import {CACHE_TTL_MS} from '../../src/routes/cacheBriefly.js';
+import {CACHE_TTL_MS} from '../../src/routes/caching.js';
 import {CAFE_ID, PHARMACY_ID} from '../support/createServerFixture.js';
 import {startTestApi} from '../support/startTestApi.js';
 

@@ -15,3 +15,14 @@ export function cacheBriefly(clock, loadValue) {
     return entry.valuePromise;
   };
 }
+
+/** Returns a function whose concurrent calls share one `loadValue()`. Nothing is kept after it settles. */
+export function coalesceCalls(loadValue) {
+  let pendingPromise = null;
+  return function getValue() {
+    pendingPromise ??= loadValue().finally(() => {
+      pendingPromise = null;
+    });
+    return pendingPromise;
+  };
+}
