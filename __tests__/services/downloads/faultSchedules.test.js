@@ -28,7 +28,7 @@ const SCHEDULE_COUNT = Number(process.env.FAULT_SCHEDULE_COUNT ?? 40);
 const SEED = Number(process.env.FAULT_SEED ?? 20270715);
 const PADDING_BYTES = 3 * CHUNK_SIZE_BYTES;
 // A little more than the steps of a fault-free update of both items.
-const STEP_COUNT = 110;
+const STEP_COUNT = 90;
 
 // Uniform, where fast-check would favour the ends of the range.
 const stepIndexArbitrary = fc.noBias(fc.nat(STEP_COUNT));

@@ -132,10 +132,19 @@ describe('a damaged database with a damaged bundle', () => {
       `${app.getItem('guide').installed.directory}/guide.json`,
       '{"formatV',
     );
-    await app.restartApp();
   });
 
-  test('marks the guide failed', () => {
+  test('found while the app runs is replaced by a download request', async () => {
+    await app.guide.getPlaceDetail('putokaz-pharmacy');
+
+    await app.runDownload('guide');
+
+    expect(app.getGuidePlaceName()).toBe('Version 1');
+  });
+
+  test('marks the guide failed at start', async () => {
+    await app.restartApp();
+
     expect(app.getItem('guide')).toMatchObject({
       state: 'failed',
       error: {code: 'install'},
@@ -143,6 +152,8 @@ describe('a damaged database with a damaged bundle', () => {
   });
 
   test('is replaced by Retry with the same version', async () => {
+    await app.restartApp();
+
     await app.runDownload('guide');
 
     expect(app.getItem('guide').state).toBe('downloaded');

@@ -91,6 +91,32 @@ describe('a full AsyncStorage', () => {
     expect(app.getGuidePlaceName()).toBe('Version 1');
   });
 
+  test('fails a download before it writes a file that a restart would discard', async () => {
+    rejectWrites();
+
+    await app.runDownload('coast');
+
+    expect(app.getItem('coast').error).toEqual({code: 'storage'});
+    expect(app.host.fileRequests).toEqual([]);
+  });
+
+  test('after a Cancel during the switch leaves a usable guide for the next start', async () => {
+    await app.runDownload('guide');
+    await app.publishItem('guide');
+    const {setItem} = app.storage;
+    runOnActivity('guide', 'installing', () =>
+      rejectWrites().mockImplementationOnce((key, text) => {
+        app.downloads.cancelDownload('guide');
+        return setItem(key, text);
+      }),
+    );
+    await app.runDownload('guide');
+
+    await app.restartApp();
+
+    expect(app.guide.getState().status).toBe('ready');
+  });
+
   test('does not stop Delete from freeing space', async () => {
     await app.runDownload('coast');
     rejectWrites();

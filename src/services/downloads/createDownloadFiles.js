@@ -66,14 +66,15 @@ export function createDownloadFiles({fileSystem, clock}) {
     },
 
     /** Lists the installations and other paths of `id` that are neither installed nor requested. */
-    async listOrphans(id, {installedSha256, requestedSha256}) {
+    async listOrphans(id, {installedSha256s, requestedSha256}) {
       const itemDirectory = `${rootDirectory}/${id}`;
       const names = (await fileSystem.exists(itemDirectory))
         ? await fileSystem.readdir(itemDirectory)
         : [];
       const orphanNames = names.filter(
         name =>
-          name !== installedSha256 && name !== getArchiveName(requestedSha256),
+          !installedSha256s.includes(name) &&
+          name !== getArchiveName(requestedSha256),
       );
       return {
         sha256s: orphanNames.filter(name => SHA256_PATTERN.test(name)),

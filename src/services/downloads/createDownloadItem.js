@@ -50,6 +50,13 @@ export function createDownloadItem(
     }
   }
 
+  /** After a failed write, the next start may use another installation than `record` names. */
+  function listInstalledSha256s({installed}) {
+    return installed === null
+      ? []
+      : [installed.sha256, itemRecord.getStoredRecord().installed?.sha256];
+  }
+
   /** Makes the active installation and the files on disk agree with the record. */
   async function reconcileFiles() {
     if (isDisposed) {
@@ -60,7 +67,10 @@ export function createDownloadItem(
     try {
       await measureArchive();
       await flushRecord();
-      await installer.removeOrphans(record);
+      await installer.removeOrphans({
+        installedSha256s: listInstalledSha256s(record),
+        requestedSha256: record.request?.artifact?.sha256,
+      });
     } catch (error) {
       logger.warn(`Could not clean up id=${id}`, error);
     }
@@ -95,6 +105,28 @@ export function createDownloadItem(
     onChange();
   }
 
+  /** Download, Update and Retry. On an item that waits for Wi-Fi, it asks again. */
+  async function requestDownload() {
+    const {request, error} = getRecord();
+    const remote = manifestSource.getEntry(id);
+    const cellularChoice = request?.cellularChoice === 'allow' ? 'allow' : null;
+    if (isRequested()) {
+      await updateRecord({request: {...request, cellularChoice}});
+    } else if (error !== null || remote === null || isArtifactNeeded(remote)) {
+      const isResumable =
+        remote !== null && request?.artifact?.sha256 === remote.sha256;
+      const artifact = isResumable ? request.artifact : null;
+      downloadedBytes = isResumable ? downloadedBytes : 0;
+      await updateRecord({request: {artifact, cellularChoice}, error: null});
+    } else {
+      // The installation is current, but may have become unreadable since the start.
+      await enqueueTask(reconcileFiles);
+      if (isInstallationUnreadable) {
+        await requestDownload();
+      }
+    }
+  }
+
   function stopAndReset(changes) {
     abortJob();
     downloadedBytes = 0;
@@ -120,6 +152,7 @@ export function createDownloadItem(
   return {
     id,
     isRequested,
+    requestDownload,
     abortJob,
     hasJob: () => job !== null,
     getDirectory: installer.getDirectory,
@@ -152,28 +185,6 @@ export function createDownloadItem(
       };
       job = currentJob;
       enqueueTask(() => runJob(currentJob));
-    },
-
-    /** Download, Update and Retry. On an item that waits for Wi-Fi, it asks again. */
-    async requestDownload() {
-      const {request, error} = getRecord();
-      const remote = manifestSource.getEntry(id);
-      const cellularChoice =
-        request?.cellularChoice === 'allow' ? 'allow' : null;
-      if (isRequested()) {
-        await updateRecord({request: {...request, cellularChoice}});
-      } else if (error || remote === null || isArtifactNeeded(remote)) {
-        const isResumable =
-          remote !== null && request?.artifact?.sha256 === remote.sha256;
-        downloadedBytes = isResumable ? downloadedBytes : 0;
-        await updateRecord({
-          request: {
-            artifact: isResumable ? request.artifact : null,
-            cellularChoice,
-          },
-          error: null,
-        });
-      }
     },
 
     setCellularChoice: cellularChoice =>

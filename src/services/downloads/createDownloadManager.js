@@ -1,5 +1,4 @@
 import {createStore} from '../createStore';
-import {logger} from '../logger';
 import {createDownloadFiles} from './createDownloadFiles';
 import {createDownloadItem} from './createDownloadItem';
 import {createManifestSource} from './createManifestSource';
@@ -116,11 +115,7 @@ export function createDownloadManager({
   }
 
   async function refreshFreeBytes() {
-    try {
-      store.setState({freeBytes: await getFreeBytes(fileSystem)});
-    } catch (error) {
-      logger.warn('Could not read the free space', error);
-    }
+    store.setState({freeBytes: await getFreeBytes(fileSystem)});
     updateSchedule();
   }
 

@@ -70,11 +70,8 @@ export function createItemInstaller(
       await activateArtifact(artifact);
     },
 
-    async removeOrphans({installed, request}) {
-      const {sha256s, paths} = await files.listOrphans(id, {
-        installedSha256: installed?.sha256,
-        requestedSha256: request?.artifact?.sha256,
-      });
+    async removeOrphans(references) {
+      const {sha256s, paths} = await files.listOrphans(id, references);
       for (const path of paths) {
         await files.removePath(path);
       }

@@ -50,6 +50,7 @@ export function createItemRecord({id, persistence, onChange}) {
 
   return {
     getRecord: () => record,
+    getStoredRecord: () => storedRecord,
     flushRecord,
 
     async loadRecord() {

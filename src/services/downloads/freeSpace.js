@@ -1,3 +1,4 @@
+import {logger} from '../logger';
 import {DownloadError} from './DownloadError';
 
 const FREE_SPACE_FACTOR = 1.2;
@@ -5,8 +6,14 @@ const FULL_DISK_FREE_BYTES = 1024 * 1024;
 // Android, iOS and SQLite share no error code for a full disk.
 const FULL_DISK_MESSAGE = /ENOSPC|No space left|disk is full/i;
 
+/** Resolves to null when the system does not tell; a write then finds out. */
 export async function getFreeBytes(fileSystem) {
-  return (await fileSystem.getFSInfo()).freeSpace;
+  try {
+    return (await fileSystem.getFSInfo()).freeSpace;
+  } catch (error) {
+    logger.warn('Could not read the free space', error);
+    return null;
+  }
 }
 
 /** Rejects unless 1.2 × `sizeBytes`, less the `writtenBytes` already on disk, is free. */
@@ -17,7 +24,7 @@ export async function requireFreeSpace(
 ) {
   const requiredBytes = Math.ceil(sizeBytes * FREE_SPACE_FACTOR) - writtenBytes;
   const freeBytes = await getFreeBytes(fileSystem);
-  if (freeBytes < requiredBytes) {
+  if (freeBytes !== null && freeBytes < requiredBytes) {
     throw new DownloadError(
       `freeBytes=${freeBytes} is below requiredBytes=${requiredBytes}`,
       {code: 'storage', missingBytes: requiredBytes - freeBytes},
@@ -27,8 +34,9 @@ export async function requireFreeSpace(
 
 /** iOS translates some messages, so the free space is evidence too. */
 export async function isFullDiskError(fileSystem, error) {
+  const freeBytes = await getFreeBytes(fileSystem);
   return (
     FULL_DISK_MESSAGE.test(error.message) ||
-    (await getFreeBytes(fileSystem)) < FULL_DISK_FREE_BYTES
+    (freeBytes !== null && freeBytes < FULL_DISK_FREE_BYTES)
   );
 }

@@ -36,7 +36,10 @@ async function downloadAndInstall(dependencies, job, artifact) {
   const archive = {artifact, archivePath, signal};
 
   const {request} = itemRecord.getRecord();
-  await itemRecord.updateRecord({request: {...request, artifact}});
+  if (request.artifact !== artifact) {
+    // An archive that the stored record does not name is an orphan after a kill.
+    await itemRecord.commitRecord({request: {...request, artifact}}, signal);
+  }
   await files.createDirectories(id);
   await transferArchive(dependencies, {...archive, onProgress});
 
@@ -82,14 +85,14 @@ async function describeError({fileSystem}, error) {
 
 /** Resolves to the changes to the item's record that `error` calls for. */
 async function getFailureChanges(dependencies, {id, itemRecord}, error) {
-  const {manifestSource} = dependencies;
-  if (error instanceof ArtifactGoneError) {
-    await manifestSource.refreshManifest();
-    const {request} = itemRecord.getRecord();
-    if (manifestSource.getEntry(id)?.sha256 !== request?.artifact?.sha256) {
-      // With no error recorded, the next job starts on the current version.
-      return {request: {...request, artifact: null}};
-    }
+  const {request} = itemRecord.getRecord();
+  const isSuperseded =
+    error instanceof ArtifactGoneError &&
+    dependencies.manifestSource.getEntry(id)?.sha256 !==
+      request.artifact.sha256;
+  if (isSuperseded) {
+    // With no error recorded, the next job starts on the current version.
+    return {request: {...request, artifact: null}};
   }
   const description = await describeError(dependencies, error);
   return description.code === 'appOutdated'
@@ -111,10 +114,7 @@ export async function runDownloadJob(dependencies, job) {
       return;
     }
     logger.warn(`Download failed for id=${id}`, error);
-    const changes = await rejectOnAbort(
-      getFailureChanges(dependencies, job, error),
-      signal,
-    ).catch(() => ({error: {code: 'install'}}));
+    const changes = await getFailureChanges(dependencies, job, error);
     if (!signal.aborted) {
       await itemRecord.updateRecord(changes);
     }

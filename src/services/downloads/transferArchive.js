@@ -1,6 +1,6 @@
-import {throwIfAborted} from './abortable';
+import {rejectOnAbort, throwIfAborted} from './abortable';
 import {downloadChunk} from './downloadChunk';
-import {DownloadError} from './DownloadError';
+import {ArtifactGoneError, DownloadError} from './DownloadError';
 import {requireFreeSpace} from './freeSpace';
 import {retryOnNetworkError} from './retryOnNetworkError';
 
@@ -12,7 +12,7 @@ export async function transferArchive(
   dependencies,
   {artifact, archivePath, signal, onProgress},
 ) {
-  const {fileSystem, files} = dependencies;
+  const {fileSystem, files, manifestSource} = dependencies;
   let byteOffset = await files.getFileSize(archivePath);
   const requireTransferSpace = () =>
     requireFreeSpace(fileSystem, artifact.sizeBytes, byteOffset);
@@ -27,6 +27,9 @@ export async function transferArchive(
       });
     } catch (error) {
       throwIfAborted(signal);
+      if (error instanceof ArtifactGoneError) {
+        await rejectOnAbort(manifestSource.refreshManifest(), signal);
+      }
       // react-native-fs reports a full disk like a dropped connection.
       await requireTransferSpace();
       throw error;
