@@ -1,9 +1,10 @@
+import {getLatinName} from '../osm/latinName.js';
+
 // A rule is [kind, key, ...values]; with no values, any value but "no" matches.
 // The first matching rule decides.
 
 // prettier-ignore
 const AREA_RULES = [
-  ['nationalPark', 'boundary', 'national_park'],
   ['building', 'building'],
   ['water', 'natural', 'water'],
   ['water', 'landuse', 'reservoir'],
@@ -70,9 +71,9 @@ const POINT_LABEL_RULES = [
 
 // prettier-ignore
 const AREA_LABEL_RULES = [
-  ['nationalPark', 'boundary', 'national_park'],
   [null, 'water', 'river', 'wastewater', 'basin'],
-  ['lake', 'natural', 'water', 'bay'],
+  ['lake', 'natural', 'water'],
+  ['bay', 'natural', 'bay'],
   ['island', 'place', 'island', 'islet'],
   ['airport', 'aeroway', 'aerodrome'],
   ['beach', 'natural', 'beach'],
@@ -109,6 +110,18 @@ function findKind(rules, tags) {
   return matchingRule?.[0] ?? null;
 }
 
+/** The five parks are tagged inconsistently, and foreign ones reach into the extract. */
+function isNationalPark(tags) {
+  return (
+    ['national_park', 'protected_area'].includes(tags.boundary) &&
+    /^Nacionalni park /.test(getLatinName(tags))
+  );
+}
+
+function getAreaKind(rules, tags) {
+  return isNationalPark(tags) ? 'nationalPark' : findKind(rules, tags);
+}
+
 function getLineKind(tags) {
   const kind = findKind(LINE_RULES, tags);
   if (!kind || findKind(OMISSION_RULES, tags)) {
@@ -135,7 +148,7 @@ export function listShapeKinds({id, tags, geometry}) {
   if (isPavedArea) {
     return ['square'];
   }
-  return [findKind(AREA_RULES, tags), lineKind].filter(Boolean);
+  return [getAreaKind(AREA_RULES, tags), lineKind].filter(Boolean);
 }
 
 /** The key in `LABEL_STYLES` for a feature's name, or null when it gets no label. */
@@ -144,7 +157,7 @@ export function getLabelKind({tags, geometry}) {
     return findKind(POINT_LABEL_RULES, tags);
   }
   return geometry.type === 'area'
-    ? findKind(AREA_LABEL_RULES, tags)
+    ? getAreaKind(AREA_LABEL_RULES, tags)
     : (LINE_LABEL_KINDS[getLineKind(tags)] ?? null);
 }
 
@@ -153,5 +166,5 @@ export function isMapFeature(tags, osmType) {
     osmType === 'node'
       ? [POINT_LABEL_RULES]
       : [AREA_RULES, LINE_RULES, AREA_LABEL_RULES];
-  return ruleLists.some(rules => findKind(rules, tags));
+  return ruleLists.some(rules => findKind(rules, tags)) || isNationalPark(tags);
 }

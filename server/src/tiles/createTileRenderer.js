@@ -19,7 +19,7 @@ import {placeLabels} from './placeLabels.js';
 const TILE_MARGIN = 32;
 // In pixels and square pixels.
 const FULL_DETAIL = {tolerance: 0.4, minRingArea: 8};
-const LAND_COVER_DETAIL = {tolerance: 1.2, minRingArea: 80};
+const LAND_COVER_DETAIL = {tolerance: 1.5, minRingArea: 150};
 
 function indexShapes(shapes) {
   const index = new Flatbush(shapes.length);

@@ -6,7 +6,14 @@ import {
 } from '../osm/geometry.js';
 import {getLatinName} from '../osm/latinName.js';
 import {getLabelKind} from './classifyTags.js';
-import {joinPaths, listVertices, simplifyPath} from './paths.js';
+import {projectPath} from './mercator.js';
+import {
+  findLargestRing,
+  getRingArea,
+  joinPaths,
+  listVertices,
+  simplifyPath,
+} from './paths.js';
 
 const MIN_SUMMIT_ELEVATION_METERS = 1600;
 const MAX_TEXT_LENGTH = 40;
@@ -33,7 +40,8 @@ function getLabelText(tags) {
 }
 
 /** Points inside an area, those farthest from its edge first. */
-function listAnchors(geometry, [west, south, east, north]) {
+function listAnchors(geometry) {
+  const [west, south, east, north] = getBoundingBox(geometry.rings);
   const vertices = geometry.rings.flatMap(listVertices);
   const anchors = [];
   for (let row = 1; row < ANCHOR_GRID_SIZE; row += 1) {
@@ -58,15 +66,28 @@ function listAnchors(geometry, [west, south, east, north]) {
   ];
 }
 
-function buildAreaLabel(kind, text, geometry) {
-  const areaBox = getBoundingBox(geometry.rings);
-  return {
+function listAreaLabels(kind, text, geometry) {
+  const ring = findLargestRing(geometry.rings);
+  const extent = Math.sqrt(getRingArea(projectPath(ring, 0)));
+  const points = listAnchors(geometry);
+  const label = {
     kind,
     text,
-    areaBox,
-    points: listAnchors(geometry, areaBox),
-    importance: getExtentMeters(geometry),
+    points,
+    extentAtZoomZero: extent,
+    importance: extent,
   };
+  if (kind !== 'lake') {
+    return [label];
+  }
+  // Until a lake's name fits inside it, the name stands on its southern or northern shore.
+  const [{lat, lon}] = points;
+  const latOffset = Math.sqrt(getRingArea(ring));
+  const shorePoints = [
+    {lat: lat - latOffset, lon},
+    {lat: lat + latOffset, lon},
+  ];
+  return [label, {...label, kind: 'smallLake', points: shorePoints}];
 }
 
 function buildPeakLabel(text, {tags, geometry}) {
@@ -145,7 +166,7 @@ export function listExtractLabels(features, countryRings) {
     if (geometry.type === 'line') {
       namedWays.push({kind, text, coordinates: geometry.coordinates});
     } else if (geometry.type === 'area') {
-      pointLabels.push(buildAreaLabel(kind, text, geometry));
+      pointLabels.push(...listAreaLabels(kind, text, geometry));
     } else {
       pointLabels.push(buildPointLabel(kind, text, feature));
     }
@@ -153,8 +174,10 @@ export function listExtractLabels(features, countryRings) {
   const borderRings = countryRings.map(ring =>
     simplifyPath(ring, BORDER_TOLERANCE),
   );
+  // Many summits stand on the border itself.
   const isDomestic = ({kind, points}) =>
-    ['lake', 'summit'].includes(kind) || isPointInRings(points[0], borderRings);
+    kind === 'summit' ||
+    points.some(point => isPointInRings(point, borderRings));
   return [
     ...pointLabels.filter(Boolean).filter(isDomestic),
     ...listRoadNumberLabels(features),

@@ -1,12 +1,9 @@
 import {InputError} from '../InputError.js';
-import {isPointInRings} from '../osm/geometry.js';
 import {readOsmFeatures} from '../osm/readOsmFeatures.js';
-import {OUTLINE} from '../outline.js';
 import {getRegionId, REGIONS} from '../regions.js';
 import {isMapFeature, listShapeKinds} from './classifyTags.js';
 import {listExtractLabels} from './extractLabels.js';
 import {listBaseLabels, listBaseShapes} from './overviewSource.js';
-import {listVertices} from './paths.js';
 import {dissolveRings} from './regionShapes.js';
 import {spliceCoastline} from './spliceCoastline.js';
 
@@ -66,20 +63,13 @@ export async function loadExtractSource(filePath, towns) {
   const coastlineWays = features
     .filter(({tags}) => isCoastline(tags))
     .flatMap(listPaths);
-  const foreignLakeRings = OUTLINE.lakes.filter(ring =>
-    listVertices(ring).every(
-      ([lon, lat]) => !isPointInRings({lat, lon}, OUTLINE.montenegro),
-    ),
-  );
 
   return {
     shapes: [
       ...listBaseShapes({
         countryRings,
         landRings: spliceCoastline(coastlineWays, countryRings),
-        lakeRings: foreignLakeRings,
       }),
-      {kind: 'border', paths: countryRings},
       ...features.flatMap(feature =>
         listShapeKinds(feature).map(kind => ({
           kind,

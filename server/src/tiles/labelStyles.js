@@ -16,12 +16,16 @@ const MEDIUM = registerFont('500Medium');
 const BOLD = registerFont('600SemiBold');
 const ITALIC = registerFont('500Medium_Italic');
 
+// prettier-ignore
 const DEFAULTS = {
+  directions: [[0, 0], [0, -1], [0, 1]],
   family: MEDIUM,
   size: 22,
   color: COLORS.text,
   halo: COLORS.land,
   maxZoom: Infinity,
+  minExtent: 0,
+  maxExtent: Infinity,
   padding: 10,
   repeatDistance: 500,
 };
@@ -37,7 +41,9 @@ const SEAT = {family: BOLD, symbol: 'dot', maxSymbolZoom: 10, padding: 3};
  * - `padding`: the free space around the label
  * - `repeatDistance`: the least distance to a label with the same text
  * - `spacing`: the least distance to a label of the same kind
- * - `minExtent`: the least size of the labelled area
+ * - `minExtent`, `maxExtent`: the limits of the square root of the labelled area
+ *
+ * `directions` lead from the anchor to the text, in descending preference.
  */
 // prettier-ignore
 export const LABEL_STYLES = Object.fromEntries(Object.entries({
@@ -48,26 +54,28 @@ export const LABEL_STYLES = Object.fromEntries(Object.entries({
   sea: {...WATER, size: 30, minZoom: 7, maxZoom: 9},
   resort: {size: 24, symbol: 'dot', maxSymbolZoom: 10, padding: 6, minZoom: 9, maxZoom: 15},
   town: {size: 24, symbol: 'dot', maxSymbolZoom: 10, minZoom: 10, maxZoom: 15},
-  lake: {...WATER, size: 24, minZoom: 8, minExtent: 70},
-  nationalPark: {...GREEN, size: 24, padding: 4, minZoom: 9, maxZoom: 12, minExtent: 60},
-  airport: {...MUTED, minZoom: 11, maxZoom: 15, minExtent: 130},
+  lake: {...WATER, size: 24, minZoom: 8, minExtent: 100},
+  bay: {...WATER, size: 24, minZoom: 10, minExtent: 100},
+  nationalPark: {...GREEN, size: 24, padding: 4, minZoom: 9, maxZoom: 12},
+  airport: {...MUTED, minZoom: 11, maxZoom: 15, minExtent: 40},
   summit: {...MUTED, symbol: 'peak', minZoom: 10, spacing: 280},
   roadNumber: {symbol: 'shield', halo: COLORS.sand, minZoom: 10, maxZoom: 14, repeatDistance: 800},
+  smallLake: {...WATER, halo: COLORS.land, directions: [[0, 1], [0, -1]], minZoom: 10, minExtent: 18, maxExtent: 100},
   village: {minZoom: 11, padding: 22},
-  island: {...MUTED, family: ITALIC, minZoom: 11, minExtent: 36},
+  island: {...MUTED, family: ITALIC, minZoom: 11, minExtent: 22},
   river: {...WATER, halo: COLORS.land, minZoom: 10, repeatDistance: 900},
   suburb: {...MUTED, size: 24, minZoom: 13, maxZoom: 15, padding: 16},
   station: {color: COLORS.waterText, symbol: 'dot', minZoom: 14, repeatDistance: 100},
-  square: {...STREET, ...MUTED, minZoom: 16, minExtent: 60},
+  square: {...STREET, ...MUTED, minZoom: 16, minExtent: 24},
   mainStreet: {...STREET, minZoom: 14, repeatDistance: 700},
   street: {...STREET, minZoom: 15},
   lane: {...STREET, minZoom: 16},
   ferry: {...WATER, minZoom: 13},
-  beach: {...MUTED, family: ITALIC, minZoom: 14, minExtent: 50},
-  park: {...GREEN, minZoom: 14, minExtent: 110},
-  peak: {...MUTED, symbol: 'peak', minZoom: 12, spacing: 440},
-  hamlet: {...MUTED, minZoom: 13, padding: 40},
-  cove: {...WATER, minZoom: 14, padding: 20},
+  beach: {...MUTED, family: ITALIC, minZoom: 14, minExtent: 14},
+  park: {...GREEN, minZoom: 14, minExtent: 60},
+  peak: {...MUTED, symbol: 'peak', minZoom: 12, spacing: 400},
+  hamlet: {...MUTED, minZoom: 13, padding: 70},
+  cove: {...WATER, minZoom: 15, padding: 20},
 }).map(([kind, overrides], rank) => {
   const style = {...DEFAULTS, ...overrides};
   return [kind, {...style, rank, font: `${style.size}px ${style.family}`}];

@@ -8,6 +8,8 @@ const END_MARGIN = 6;
 // In radians: between adjacent glyphs, and between a glyph and the label's overall direction.
 const MAX_GLYPH_TURN = 0.26;
 const MAX_DEVIATION = 0.6;
+// The pixels by which a bend may push a glyph towards the previous one.
+const MAX_GLYPH_SQUEEZE = 1;
 
 /** Returns the length of `path` and a function from a distance along it to `[x, y]`. */
 function measurePath(path) {
@@ -54,6 +56,14 @@ function measureGlyphs(text, style) {
   }));
 }
 
+function isSmoothStep(previousRun, run) {
+  const distance = Math.hypot(run.x - previousRun.x, run.y - previousRun.y);
+  return (
+    getAngleDifference(run.angle, previousRun.angle) <= MAX_GLYPH_TURN &&
+    run.offset - previousRun.offset - distance <= MAX_GLYPH_SQUEEZE
+  );
+}
+
 /** The runs of a label centred at `distance`, or null where the path bends too much. */
 function layOutGlyphs({glyphs, getPosition, distance, size}) {
   const start = getPosition(distance + glyphs[0].offset);
@@ -69,39 +79,38 @@ function layOutGlyphs({glyphs, getPosition, distance, size}) {
     const before = getPosition(glyphDistance - direction * size);
     const after = getPosition(glyphDistance + direction * size);
     const angle = getAngle(before, after);
-    if (
-      getAngleDifference(angle, overallAngle) > MAX_DEVIATION ||
-      getAngleDifference(angle, runs.at(-1)?.angle ?? angle) > MAX_GLYPH_TURN
-    ) {
-      return null;
-    }
     // The weighted mean rounds the path's corners.
     const [x, y] = getPosition(glyphDistance).map(
       (value, axis) => (2 * value + before[axis] + after[axis]) / 4,
     );
-    runs.push({text: glyph, x, y, angle});
+    const run = {text: glyph, x, y, angle, offset};
+    if (
+      getAngleDifference(angle, overallAngle) > MAX_DEVIATION ||
+      (runs.length > 0 && !isSmoothStep(runs.at(-1), run))
+    ) {
+      return null;
+    }
+    runs.push(run);
   }
   return runs;
 }
 
-/** Yields the layouts of a label along its `line`, from the middle outwards. */
-export function* generateLineLayouts({text, line}, style, zoom) {
+/** Yields the layouts of a label along its `line`, from the middle outwards, wherever `isAnchorAllowed([x, y])`. */
+export function* generateLineLayouts({label, style, zoom, isAnchorAllowed}) {
   const {length, getPosition} = measurePath(
-    simplifyPath(projectPath(line, zoom), SMOOTHING_TOLERANCE),
+    simplifyPath(projectPath(label.line, zoom), SMOOTHING_TOLERANCE),
   );
-  const maxShift = (length - measureTextWidth(text, style)) / 2 - END_MARGIN;
-  const glyphs = measureGlyphs(text, style);
+  const maxShift =
+    (length - measureTextWidth(label.text, style)) / 2 - END_MARGIN;
+  const glyphs = measureGlyphs(label.text, style);
 
   for (let shift = 0; shift <= maxShift; shift += CANDIDATE_STEP) {
     for (const distance of new Set([length / 2 + shift, length / 2 - shift])) {
-      const runs = layOutGlyphs({
-        glyphs,
-        getPosition,
-        distance,
-        size: style.size,
-      });
+      const [x, y] = getPosition(distance);
+      const runs =
+        isAnchorAllowed([x, y]) &&
+        layOutGlyphs({glyphs, getPosition, distance, size: style.size});
       if (runs) {
-        const [x, y] = getPosition(distance);
         const boxes = runs.map(run =>
           expandBox([run.x, run.y, run.x, run.y], style.size / 2),
         );

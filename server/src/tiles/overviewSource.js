@@ -43,12 +43,12 @@ export function listBaseLabels(towns) {
   ];
 }
 
-export function listBaseShapes({countryRings, landRings, lakeRings}) {
+export function listBaseShapes({countryRings, landRings}) {
   return [
     {kind: 'abroad', paths: [WORLD_RING, ...countryRings]},
     {kind: 'foreignBorder', paths: OUTLINE.borders},
     {kind: 'sea', paths: [WORLD_RING, ...landRings]},
-    {kind: 'water', paths: lakeRings},
+    {kind: 'border', paths: countryRings},
   ];
 }
 
@@ -59,9 +59,8 @@ export function buildOverviewSource(towns) {
       ...listBaseShapes({
         countryRings: OUTLINE.montenegro,
         landRings: OUTLINE.land,
-        lakeRings: OUTLINE.lakes,
       }),
-      {kind: 'border', paths: OUTLINE.montenegro},
+      {kind: 'water', paths: OUTLINE.lakes},
     ],
     labels: listBaseLabels(towns),
     ringsByRegionId: OUTLINE.regions,

@@ -10,7 +10,7 @@ export const COLORS = {
   builtUp: '#F0E8DA',
   sand: '#FBE7AE',
   building: '#E0D3C0',
-  casing: '#C9BBA5',
+  casing: '#C2B39B',
   white: '#FFFFFF',
   motorway: '#F29B62',
   primary: '#FAC569',

@@ -1,11 +1,6 @@
 import {LABEL_STYLES} from './labelStyles.js';
 import {generateLineLayouts} from './lineLabelLayouts.js';
-import {
-  expandBox,
-  getTilePath,
-  listTilesInBox,
-  projectBox,
-} from './mercator.js';
+import {expandBox, getTilePath, listTilesInBox} from './mercator.js';
 import {generatePointLayouts} from './pointLabelLayouts.js';
 
 // Halos, accents and shields reach this far beyond a layout's boxes.
@@ -20,16 +15,15 @@ function isOverlapping(first, second) {
   );
 }
 
-function isVisibleAtZoom({kind, areaBox}, zoom) {
-  const {minZoom, maxZoom, minExtent} = LABEL_STYLES[kind];
-  if (zoom < minZoom || zoom > maxZoom) {
-    return false;
-  }
-  if (!minExtent) {
-    return true;
-  }
-  const [left, top, right, bottom] = projectBox(areaBox, zoom);
-  return Math.hypot(right - left, bottom - top) >= minExtent;
+function isVisibleAtZoom({kind, extentAtZoomZero = 0}, zoom) {
+  const {minZoom, maxZoom, minExtent, maxExtent} = LABEL_STYLES[kind];
+  const extent = extentAtZoomZero * 2 ** zoom;
+  return (
+    zoom >= minZoom &&
+    zoom <= maxZoom &&
+    extent >= minExtent &&
+    extent < maxExtent
+  );
 }
 
 function comparePriority(first, second) {
@@ -44,7 +38,8 @@ function comparePriority(first, second) {
  * the same on both sides of a tile edge. None overlaps another or reaches a
  * tile that is not in `tiles`.
  *
- * A label is `{kind, text, importance}` with either a `line` or alternative `points`.
+ * A label is `{kind, text, importance}` with either a `line` or alternative
+ * `points`. The label of an area adds `extentAtZoomZero`.
  *
  * @returns {Map<string, object[]>} the layouts `{text, style, x, y, symbol, runs, boxes}` by tile path
  */
@@ -56,7 +51,7 @@ export function placeLabels({labels, tiles, zoom}) {
       tilePath => layoutsByTilePath.get(tilePath) ?? [],
     );
 
-  function isRepeated({x, y, text, style}) {
+  function isRepeated([x, y], text, style) {
     const {repeatDistance, spacing = 0} = style;
     const searchBox = expandBox(
       [x, y, x, y],
@@ -90,7 +85,7 @@ export function placeLabels({labels, tiles, zoom}) {
     const isClipped = tilePaths.some(
       tilePath => !layoutsByTilePath.has(tilePath),
     );
-    if (isClipped || isRepeated(layout) || isColliding(layout)) {
+    if (isClipped || isColliding(layout)) {
       return false;
     }
     tilePaths.forEach(tilePath => layoutsByTilePath.get(tilePath).push(layout));
@@ -105,7 +100,15 @@ export function placeLabels({labels, tiles, zoom}) {
     const generateLayouts = label.line
       ? generateLineLayouts
       : generatePointLayouts;
-    for (const layout of generateLayouts(label, style, zoom)) {
+    const isAnchorAllowed = anchor =>
+      layoutsByTilePath.has(listTilePaths([...anchor, ...anchor])[0]) &&
+      !isRepeated(anchor, label.text, style);
+    for (const layout of generateLayouts({
+      label,
+      style,
+      zoom,
+      isAnchorAllowed,
+    })) {
       const isAdded = tryAddLayout({...layout, text: label.text, style});
       // Only a line repeats its label.
       if (isAdded && !label.line) {

@@ -30,7 +30,7 @@ export const STREET_NATIVE_ZOOMS = [
 // Half the long side of a 13-inch tablet, in tile pixels.
 const COUNTRY_MARGIN = 1366;
 // Pixels around a place that are covered, by zoom.
-const PLACE_MARGINS = {14: 96, 15: 80, 16: 64};
+const PLACE_MARGINS = {14: 24, 15: 40, 16: 56};
 
 // [west, south, east, north]
 // prettier-ignore

@@ -9,8 +9,6 @@ const SYMBOL_RADIUS = 8;
 const SYMBOL_DIRECTIONS = [[0, -1], [0, 1], [1, 0], [-1, 0], [1, -1], [-1, 1], [1, 1], [-1, -1]];
 // prettier-ignore
 const DIRECTIONS_BY_SYMBOL = {dot: SYMBOL_DIRECTIONS, peak: [[0, 1], [0, -1]], shield: [[0, 0]]};
-// prettier-ignore
-const PLAIN_DIRECTIONS = [[0, 0], [0, -1], [0, 1]];
 
 /** Breaks a long `text` into the two lines that are most alike in width. */
 function wrapText(text, style) {
@@ -32,20 +30,23 @@ function wrapText(text, style) {
   return lines;
 }
 
-/** Yields the layouts of a label around each of its `points`, in descending preference. */
-export function* generatePointLayouts({text, caption, points}, style, zoom) {
+/** Yields the layouts of a label around those of its `points` where `isAnchorAllowed([x, y])`, in descending preference. */
+export function* generatePointLayouts({label, style, zoom, isAnchorAllowed}) {
+  const {text, caption, points} = label;
   const lines = [...wrapText(text, style), ...(caption ? [caption] : [])];
   const lineHeight = Math.round(style.size * LINE_HEIGHT_EM);
   const halfHeight = (lines.length * lineHeight) / 2;
   const halfWidth =
     Math.max(...lines.map(line => measureTextWidth(line, style))) / 2;
   const symbol = zoom > style.maxSymbolZoom ? undefined : style.symbol;
+  const directions = DIRECTIONS_BY_SYMBOL[symbol] ?? style.directions;
+  const anchors = points.map(point =>
+    projectPoint(point, zoom).map(Math.round),
+  );
 
-  for (const point of points) {
-    const [x, y] = projectPoint(point, zoom).map(Math.round);
+  for (const [x, y] of anchors.filter(isAnchorAllowed)) {
     const symbolBoxes = symbol ? [expandBox([x, y, x, y], SYMBOL_RADIUS)] : [];
-    for (const [directionX, directionY] of DIRECTIONS_BY_SYMBOL[symbol] ??
-      PLAIN_DIRECTIONS) {
+    for (const [directionX, directionY] of directions) {
       const centerX = x + directionX * (halfWidth + SYMBOL_RADIUS + 2);
       const centerY = y + directionY * (halfHeight + SYMBOL_RADIUS - 2);
       const textBox = [

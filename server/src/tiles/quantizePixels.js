@@ -3,9 +3,11 @@ import {PALETTE} from './palette.js';
 
 const PIXEL_COUNT = TILE_SIZE * TILE_SIZE;
 const NEIGHBOR_OFFSETS = [-1, -TILE_SIZE, 1, TILE_SIZE];
-// An edge pixel takes an adjacent solid colour unless that adds more than this RGB distance.
-// It removes the antialiasing of faint edges, which is invisible and compresses badly.
-const MAX_ADDED_ERROR = 24;
+// An edge pixel takes an adjacent colour unless that adds more than this RGB distance.
+// This removes the antialiasing of faint edges, which is invisible and compresses badly.
+const MAX_ADDED_ERROR = 32;
+// The distance by which a later neighbour must be better. Runs of one colour compress best.
+const EARLIER_NEIGHBOR_BIAS = 10;
 
 const [REDS, GREENS, BLUES] = [0, 1, 2].map(channel =>
   Uint8Array.from(PALETTE, color => color[channel]),
@@ -62,11 +64,13 @@ export function quantizePixels(rgba) {
         continue;
       }
       const candidate = indexes[neighborIndex];
-      const isSolid = pixels[neighborIndex] === PACKED_COLORS[candidate];
+      // The colour of a later neighbour may still change, unless it is an exact one.
+      const isFinal =
+        offset < 0 || pixels[neighborIndex] === PACKED_COLORS[candidate];
       const distance = getColorDistance(rgba, pixelIndex, candidate);
-      if (isSolid && distance < maxDistance) {
+      if (isFinal && distance < maxDistance) {
         indexes[pixelIndex] = candidate;
-        maxDistance = distance;
+        maxDistance = distance - EARLIER_NEIGHBOR_BIAS;
       }
     }
   }
