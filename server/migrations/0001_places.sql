@@ -100,7 +100,7 @@ JOIN (
   FROM osm_places WHERE category = 'sight' OR subcategory = 'settlement'
 ) osm USING (name)
 WHERE (osm.subcategory IN (ed.subcategory, 'landmark')
-    OR (osm.subcategory, ed.subcategory) = ('settlement', 'town'))
+    OR (osm.subcategory = 'settlement' AND ed.subcategory IN ('town', 'old_town') AND name = lower(ed.name_local)))
   -- About 300 m.
   AND abs(osm.lat - ed.lat) < 0.0027 AND abs(osm.lon - ed.lon) < 0.0037;
 

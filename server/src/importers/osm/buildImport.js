@@ -1,4 +1,5 @@
 import {InputError} from '../../InputError.js';
+import {isPointInRings} from '../../osm/geometry.js';
 import {assignPlaceIds} from './assignPlaceIds.js';
 import {
   buildEditorialCandidate,
@@ -27,7 +28,7 @@ export function buildImport(
   const candidates = buildOsmCandidates(
     country.placeFeatures,
     new Set([...editorialSights.map(sight => sight.id), ...townOsmIds]),
-  );
+  ).filter(candidate => isPointInRings(candidate, country.borderRings));
   const clusters = mergeTwins(
     candidates,
     editorialSights.map(sight =>

@@ -1,14 +1,14 @@
-import Flatbush from 'flatbush';
 import {transliterateToLatin} from '../../osm/latinName.js';
 import {findNearest, getDistanceMeters} from '../../osm/geometry.js';
-import {getLocalName} from './names/buildNames.js';
+import {createProximityIndex} from './createProximityIndex.js';
+import {getLocalName} from './names/taggedNames.js';
 import {cleanName} from './names/cleanName.js';
 
 const MAX_STREET_DISTANCE_METERS = 50;
 const MAX_LOCALITY_DISTANCE_METERS = 2000;
 // Within this distance of its centre, the town says all that a locality would.
 const TOWN_CENTER_RADIUS_METERS = 1000;
-const STREET_SEARCH_DEGREES = 0.001;
+
 // `bb` (bez broja) stands for a house without a number.
 const NO_NUMBER_PATTERN = /^b\.? ?b\.?$/i;
 
@@ -24,6 +24,7 @@ function listSegments(streets) {
       {length: name ? coordinates.length / 2 - 1 : 0},
       (_, index) => ({
         name,
+        ...getPoint(index),
         start: getPoint(index),
         end: getPoint(index + 1),
       }),
@@ -49,25 +50,16 @@ function projectOntoSegment(point, {name, start, end}) {
 }
 
 function createStreetLocator(streets) {
-  const segments = listSegments(streets);
-  if (segments.length === 0) {
-    return () => null;
-  }
-  const index = new Flatbush(segments.length);
-  for (const {start, end} of segments) {
-    index.add(
-      Math.min(start.lon, end.lon) - STREET_SEARCH_DEGREES,
-      Math.min(start.lat, end.lat) - STREET_SEARCH_DEGREES,
-      Math.max(start.lon, end.lon) + STREET_SEARCH_DEGREES,
-      Math.max(start.lat, end.lat) + STREET_SEARCH_DEGREES,
-    );
-  }
-  index.finish();
+  const listNearbySegments = createProximityIndex(
+    listSegments(streets),
+    ({start, end}) =>
+      getDistanceMeters(start, end) + MAX_STREET_DISTANCE_METERS,
+  );
 
   return function findStreetName(point) {
-    const projections = index
-      .search(point.lon, point.lat, point.lon, point.lat)
-      .map(segmentIndex => projectOntoSegment(point, segments[segmentIndex]));
+    const projections = listNearbySegments(point).map(segment =>
+      projectOntoSegment(point, segment),
+    );
     const nearest = findNearest(point, projections);
     return nearest &&
       getDistanceMeters(point, nearest) <= MAX_STREET_DISTANCE_METERS
@@ -94,13 +86,17 @@ function getTaggedStreetAddress(tags) {
  */
 export function createAddressBuilder({streets, localities}) {
   const findStreetName = createStreetLocator(streets);
+  const listNearbyLocalities = createProximityIndex(
+    localities,
+    () => MAX_LOCALITY_DISTANCE_METERS,
+  );
 
   function findLocalityName(place, town) {
     const townDistance = getDistanceMeters(place, town);
     if (townDistance <= TOWN_CENTER_RADIUS_METERS) {
       return null;
     }
-    const locality = findNearest(place, localities);
+    const locality = findNearest(place, listNearbyLocalities(place));
     const isNear =
       locality &&
       getDistanceMeters(place, locality) <=

@@ -1,4 +1,5 @@
-import {getLocalName} from './names/buildNames.js';
+import {getCategory} from '../../categories.js';
+import {getLocalName} from './names/taggedNames.js';
 import {foldText} from './names/cleanName.js';
 import {splitGenericTerm} from './names/splitGenericTerm.js';
 
@@ -110,7 +111,7 @@ export function getTaggedSubcategory(tags) {
 /** Corrects the tagged subcategory by secondary tags and by the name. */
 export function getSubcategory(tags) {
   const subcategory = getTaggedSubcategory(tags);
-  const name = getLocalName(tags) ?? '';
+  const name = getLocalName(tags) ?? tags['name:en'] ?? '';
   if (subcategory === 'church' && tags.religion === 'muslim') {
     return 'mosque';
   }
@@ -129,13 +130,15 @@ export function getSubcategory(tags) {
   // A health centre has no emergency ward; a traveller looking for a hospital needs one.
   if (
     subcategory === 'hospital' &&
-    /dom zdravlja|^d z |amb\w+anta|zdravstvena stanica/.test(foldText(name))
+    /dom zdravlja|^d z |poliklinika|javno zdravlje|amb\w+anta|zdravstvena stanica/.test(
+      foldText(name),
+    )
   ) {
     return 'clinic';
   }
   const namedSubcategory = splitGenericTerm(name).term?.subcategory;
   const isRefinement =
-    subcategory === 'landmark' ||
+    (subcategory === 'landmark' && getCategory(namedSubcategory) === 'sight') ||
     REFINEMENTS[subcategory]?.includes(namedSubcategory);
-  return (isRefinement && namedSubcategory) || subcategory;
+  return isRefinement ? namedSubcategory : subcategory;
 }

@@ -1,15 +1,30 @@
 import {getCategory} from '../../categories.js';
 import {getExtentMeters} from '../../osm/geometry.js';
-import {getLocalName} from './names/buildNames.js';
+import {hasWifi} from './getSubcategory.js';
+import {isForeignText} from './names/detectLanguage.js';
+import {getLocalName, hasLocalName} from './names/taggedNames.js';
 import {foldText} from './names/cleanName.js';
 import {splitGenericTerm} from './names/splitGenericTerm.js';
 
 const MIN_UNNAMED_BEACH_EXTENT_METERS = 250;
 const MIN_UNNAMED_PARKING_CAPACITY = 50;
+const MAX_TITLE_WORD_COUNT = 4;
 const MIN_LAKE_EXTENT_METERS = 500;
 const MIN_PARK_EXTENT_METERS = 150;
 const MIN_ISLAND_EXTENT_METERS = 250;
 const MIN_NOTABLE_PEAK_ELEVATION_METERS = 2300;
+
+// Worth listing under any name.
+const SELF_EVIDENT_SUBCATEGORIES = [
+  'museum',
+  'beach',
+  'church',
+  'monastery',
+  'mosque',
+  'viewpoint',
+  'winery',
+  'marina',
+];
 
 function isOutOfUse(tags) {
   return (
@@ -46,14 +61,37 @@ function isPublicParking({tags, name}) {
   );
 }
 
-function isVisitedMonument({tags}) {
-  const isMinor = /plaque|stone|stele|tomb|bust/.test(tags.memorial ?? '');
-  return isDocumented(tags) || (!isMinor && tags.historic !== 'tomb');
+/** An English description such as `Tiny canyon` is a visitor's bookmark, unless more than the name vouches for it. */
+function isBookmark({tags, name}) {
+  const isVouchedFor = ['wikidata', 'name:ru', 'website', 'opening_hours'].some(
+    key => key in tags,
+  );
+  return isForeignText(splitGenericTerm(name).specificName) && !isVouchedFor;
+}
+
+function isVisitedMonument({tags, name}) {
+  if (/plaque|stone|stele/.test(tags.memorial ?? '')) {
+    return Boolean(tags.wikidata);
+  }
+  const {term, specificName} = splitGenericTerm(name);
+  const isShortTitle =
+    Boolean(term && specificName) &&
+    name.split(' ').length <= MAX_TITLE_WORD_COUNT;
+  return (
+    isDocumented(tags) ||
+    (isShortTitle && tags.memorial !== 'bust' && tags.historic !== 'tomb')
+  );
 }
 
 function isSpecificLandmark({tags, name}) {
   const {term, specificName} = splitGenericTerm(name);
-  return isDocumented(tags) || Boolean(tags.tourism || (term && specificName));
+  return Boolean(
+    tags.wikidata || tags['name:ru'] || tags.tourism || (term && specificName),
+  );
+}
+
+function isAccessPoint({tags, name}) {
+  return !name || hasWifi(tags) || /wi-?fi|internet/i.test(name);
 }
 
 // What a place of a subcategory must satisfy, beyond the general rules.
@@ -66,8 +104,7 @@ const CONDITIONS_BY_SUBCATEGORY = {
     tags['aerodrome:type'] === 'public' || tags.aerodrome === 'international',
   parking: isPublicParking,
   toilets: ({tags}) => tags.access !== 'customers',
-  hotspot: ({tags, name}) =>
-    hasAccessPointName(name) || !tags.name || 'internet_access' in tags,
+  hotspot: isAccessPoint,
   monument: isVisitedMonument,
   landmark: isSpecificLandmark,
   church: ({tags}) =>
@@ -76,11 +113,12 @@ const CONDITIONS_BY_SUBCATEGORY = {
     ),
   beach: ({isNamed, extent}) =>
     isNamed || extent >= MIN_UNNAMED_BEACH_EXTENT_METERS,
-  viewpoint: ({tags, isNamed}) => isNamed || Boolean(tags.name),
+  viewpoint: ({tags}) => hasLocalName(tags) && !tags.office,
   peak: ({tags}) =>
     isNotable(tags) ||
     (Boolean(tags.wikidata) &&
       Number(tags.ele) >= MIN_NOTABLE_PEAK_ELEVATION_METERS),
+  canyon: ({name}) => splitGenericTerm(name).specificName !== '',
   cave: ({tags}) => isDocumented(tags),
   spring: ({tags}) => isDocumented(tags),
   bay: ({tags}) => isDocumented(tags),
@@ -98,10 +136,6 @@ const CONDITIONS_BY_SUBCATEGORY = {
   nature_reserve: ({name}) => !/emerald/i.test(name),
 };
 
-function hasAccessPointName(name) {
-  return /wi-?fi|internet/i.test(name);
-}
-
 /** Whether a classified feature would only lengthen a traveller's list. */
 export function isClutter({tags, geometry, subcategory, names}) {
   const category = getCategory(subcategory);
@@ -116,12 +150,14 @@ export function isClutter({tags, geometry, subcategory, names}) {
   if (category === 'food' && !isNamed && !tags.opening_hours) {
     return true;
   }
-  // A sight with only a foreign name is nearly always a visitor's bookmark or a second copy.
-  if (category === 'sight' && !name && isNamed && !tags.wikidata) {
-    return (
-      !['museum', 'beach', 'church', 'waterfall'].includes(subcategory) ||
-      tags.tourism === 'attraction'
-    );
+  if (category === 'sight' && isNamed && !tags.wikidata) {
+    // A sight with no local name is nearly always a bookmark or a second copy.
+    const isKnownKind =
+      SELF_EVIDENT_SUBCATEGORIES.includes(subcategory) &&
+      tags.tourism !== 'attraction';
+    if (!isKnownKind && (!hasLocalName(tags) || isBookmark({tags, name}))) {
+      return true;
+    }
   }
   const isListed = CONDITIONS_BY_SUBCATEGORY[subcategory] ?? (() => true);
   return !isListed({tags, name, isNamed, extent: getExtentMeters(geometry)});

@@ -1,4 +1,9 @@
-import {getDistanceMeters, isPointInRings} from '../../osm/geometry.js';
+import {
+  findNearest,
+  getDistanceMeters,
+  isPointInRings,
+} from '../../osm/geometry.js';
+import {createProximityIndex} from './createProximityIndex.js';
 
 // How far apart two objects of one name can be and still be one place. Chains
 // have branches next door to each other, while a beach is mapped in sections.
@@ -14,7 +19,7 @@ const RADIUS_METERS_BY_SUBCATEGORY = {
 };
 const UNNAMED_RADIUS_METERS = 15;
 const HOSTED_ATM_RADIUS_METERS = 30;
-const WIKIDATA_RADIUS_METERS = 20000;
+const WIKIDATA_SEARCH_RADIUS_METERS = 5000;
 
 // Subcategories that mappers interchange for one object.
 const SUBCATEGORY_GROUPS = [
@@ -65,41 +70,67 @@ function hasSameName(anchor, candidate) {
   if (isSameKind(anchor, candidate)) {
     return hasCommonElement(anchor.nameKeys, candidate.nameKeys);
   }
+  const [localName, ...translatedNames] = candidate.foldedNames;
+  if (candidate.subcategory === 'settlement') {
+    return (
+      anchor.subcategory === 'old_town' && anchor.foldedNames[0] === localName
+    );
+  }
+  // The translations carry a generic word, which tells Savina Beach from Savina Monastery.
   return (
     anchor.category === 'sight' &&
     candidate.category === 'sight' &&
-    hasCommonElement(anchor.foldedNames, candidate.foldedNames.slice(1))
+    hasCommonElement(anchor.foldedNames, translatedNames)
   );
 }
 
-function isTwin(anchor, candidate, distance) {
-  if (anchor.wikidata && anchor.wikidata === candidate.wikidata) {
-    const isSameClass =
-      anchor.category === 'sight'
-        ? candidate.category === 'sight' || isSameKind(anchor, candidate)
-        : anchor.subcategory === 'settlement' && isSameKind(anchor, candidate);
-    if (isSameClass) {
-      return true;
-    }
+/** A branch carries its chain's item by mistake, so only sights and settlements count. */
+function hasSameWikidataItem(anchor, candidate) {
+  const isComparable =
+    candidate.category === 'sight'
+      ? anchor.category === 'sight'
+      : candidate.subcategory === 'settlement' &&
+        ['settlement', 'town', 'old_town'].includes(anchor.subcategory);
+  return (
+    isComparable &&
+    Boolean(anchor.wikidata) &&
+    anchor.wikidata === candidate.wikidata
+  );
+}
+
+function isTwin(anchor, candidate) {
+  if (hasSameWikidataItem(anchor, candidate)) {
+    return true;
   }
-  const isOverlapping = () =>
-    isInside(anchor, candidate) || isInside(candidate, anchor);
   const isUnnamed =
     anchor.nameKeys.length === 0 || candidate.nameKeys.length === 0;
-  const hasMatchingName = isUnnamed
+  const isNameCompatible = isUnnamed
     ? anchor.subcategory === candidate.subcategory
     : hasSameName(anchor, candidate);
-  if (!hasMatchingName) {
+  if (!isNameCompatible) {
     return false;
   }
+  const distance = getDistanceMeters(anchor, candidate);
   if (candidate.isHosted) {
     return distance <= HOSTED_ATM_RADIUS_METERS;
   }
   const radius = isUnnamed
     ? UNNAMED_RADIUS_METERS
     : Math.max(getRadiusMeters(anchor), getRadiusMeters(candidate));
-  const reach = (anchor.extentMeters + candidate.extentMeters) / 2;
-  return distance <= radius || (distance <= 2 * reach && isOverlapping());
+  return (
+    distance <= radius ||
+    isInside(anchor, candidate) ||
+    isInside(candidate, anchor)
+  );
+}
+
+/** No twin of `candidate` is further away than this plus the twin's own search radius. */
+function getSearchRadiusMeters(candidate) {
+  return Math.max(
+    getRadiusMeters(candidate),
+    candidate.extentMeters,
+    candidate.wikidata ? WIKIDATA_SEARCH_RADIUS_METERS : 0,
+  );
 }
 
 /** The better-described object of a pair comes first, and gives the place its name and position. */
@@ -125,54 +156,45 @@ function compareCandidates(first, second) {
     : secondRanks[index] - firstRanks[index];
 }
 
-function findNearestTwinCluster(clusters, candidate) {
-  let nearestCluster;
-  let minDistance = WIKIDATA_RADIUS_METERS;
-  for (const cluster of clusters) {
-    const distance = getDistanceMeters(cluster.anchor, candidate);
-    if (distance < minDistance && isTwin(cluster.anchor, candidate, distance)) {
-      nearestCluster = cluster;
-      minDistance = distance;
-    }
-  }
-  return nearestCluster;
-}
-
 /**
  * Groups the candidates that are one place into `{anchor, members}`. `members`
  * are OSM candidates, best first; `anchor` is the editorial sight or the first
  * member. Each member matches the anchor itself, so a row of shops never chains.
  */
 export function mergeTwins(osmCandidates, editorialCandidates) {
-  const editorialClusters = editorialCandidates.map(anchor => ({
-    anchor,
-    members: [],
-  }));
-  const clustersByOsmId = new Map([
-    ...editorialClusters.flatMap(cluster =>
-      cluster.anchor.duplicateIds.map(id => [id, cluster]),
+  const sortedCandidates = osmCandidates.toSorted(compareCandidates);
+  const listNearby = createProximityIndex(
+    [...editorialCandidates, ...sortedCandidates],
+    getSearchRadiusMeters,
+  );
+  const editorialAnchorsByOsmId = new Map([
+    ...editorialCandidates.flatMap(anchor =>
+      anchor.duplicateIds.map(id => [id, anchor]),
     ),
-    ...editorialClusters.map(cluster => [cluster.anchor.id, cluster]),
+    ...editorialCandidates.map(anchor => [anchor.id, anchor]),
   ]);
-  const clustersByGroup = new Map([['sight', [...editorialClusters]]]);
+  const membersByAnchor = new Map(
+    editorialCandidates.map(anchor => [anchor, []]),
+  );
 
-  for (const candidate of osmCandidates.toSorted(compareCandidates)) {
-    const group =
-      candidate.subcategory === 'settlement' ? 'sight' : candidate.category;
-    if (!clustersByGroup.has(group)) {
-      clustersByGroup.set(group, []);
-    }
-    const clusters = clustersByGroup.get(group);
-    const cluster =
-      clustersByOsmId.get(candidate.id) ??
-      findNearestTwinCluster(clusters, candidate);
-    if (cluster) {
-      cluster.members.push(candidate);
+  function findTwinAnchor(candidate) {
+    const anchors = listNearby(
+      candidate,
+      getSearchRadiusMeters(candidate),
+    ).filter(other => membersByAnchor.has(other) && isTwin(other, candidate));
+    return findNearest(candidate, anchors);
+  }
+
+  for (const candidate of sortedCandidates) {
+    const anchor =
+      editorialAnchorsByOsmId.get(candidate.id) ?? findTwinAnchor(candidate);
+    if (anchor) {
+      membersByAnchor.get(anchor).push(candidate);
     } else {
-      clusters.push({anchor: candidate, members: [candidate]});
+      membersByAnchor.set(candidate, [candidate]);
     }
   }
-  return [...clustersByGroup.values()]
-    .flat()
+  return [...membersByAnchor]
+    .map(([anchor, members]) => ({anchor, members}))
     .filter(cluster => cluster.members.length > 0);
 }

@@ -1,5 +1,5 @@
 import {InputError} from '../../InputError.js';
-import {getRepresentativePoint, isPointInRings} from '../../osm/geometry.js';
+import {getRepresentativePoint} from '../../osm/geometry.js';
 import {readOsmFeatures} from '../../osm/readOsmFeatures.js';
 import {getRegionId} from '../../regions.js';
 import {getTaggedSubcategory} from './getSubcategory.js';
@@ -29,10 +29,7 @@ function isRelevant(tags, osmType) {
   );
 }
 
-/**
- * Reads what the importer needs from an extract. `placeFeatures` are those
- * inside the border, each with `lat` and `lon`.
- */
+/** Reads what the importer needs from an extract. Each of `placeFeatures` has `lat` and `lon`. */
 export async function readCountry(filePath) {
   const features = await readOsmFeatures(filePath, isRelevant);
   const border = features.find(feature => feature.id === BORDER_ID);
@@ -50,6 +47,7 @@ export async function readCountry(filePath) {
   }
 
   return {
+    borderRings: border.geometry.rings,
     municipalities,
     streets: features.filter(
       ({tags, geometry}) => isStreet(tags) && geometry.type !== 'point',
@@ -60,7 +58,6 @@ export async function readCountry(filePath) {
       .map(feature => ({
         ...feature,
         ...getRepresentativePoint(feature.geometry),
-      }))
-      .filter(feature => isPointInRings(feature, border.geometry.rings)),
+      })),
   };
 }

@@ -1,11 +1,26 @@
 import {getCategory} from '../../../categories.js';
-import {getLatinName, transliterateToLatin} from '../../../osm/latinName.js';
-import {cleanName, isLatinText, isRussianText} from './cleanName.js';
-import {DEFAULT_SPELLING_BY_SUBCATEGORY} from './genericTerms.js';
-import {isKindName, KIND_NAMES, normalizeBankName} from './kindNames.js';
+import {foldText} from './cleanName.js';
+import {
+  DEFAULT_SPELLING_BY_SUBCATEGORY,
+  GENERIC_TERMS,
+} from './genericTerms.js';
+import {
+  findChainName,
+  isKindName,
+  KIND_NAMES,
+  normalizeBankName,
+} from './kindNames.js';
 import {getGenericTerm, splitGenericTerm} from './splitGenericTerm.js';
+import {
+  getEnglishName,
+  getLocalName,
+  getOperatorName,
+  getOwnName,
+  getRussianName,
+  hasLocalName,
+} from './taggedNames.js';
 import {transcribeToponym} from './transcribeToRussian.js';
-import {isAlbanianText, translateName} from './translateName.js';
+import {translateName} from './translateName.js';
 
 // Named by description rather than by a sign, so their generic word is translated.
 // prettier-ignore
@@ -13,139 +28,162 @@ const PUBLIC_SERVICES = [
   'hospital', 'clinic', 'police', 'market', 'library', 'bus_station', 'train_station',
   'airport', 'ferry', 'parking',
 ];
+const TOWN_NAMED_SERVICES = [
+  'hospital',
+  'police',
+  'bus_station',
+  'train_station',
+];
+// Their tagged names are postcodes and remarks, so the kind reads better.
+const KIND_ONLY_SUBCATEGORIES = ['post', 'toilets', 'taxi', 'tourist_office'];
 
-// Russian letters that Montenegrin Cyrillic lacks.
-const RUSSIAN_LETTER_PATTERN = /[ёйщъыьэюя]/i;
-
-function cleanLatinName(text) {
-  const name = cleanName(text && transliterateToLatin(text));
-  return name && isLatinText(name) ? name : null;
-}
-
-/** Drops the second half of `Mala plaža - Plazhi i Vogël` and of `Riječani / Ријечани`. */
-function removeSecondLanguage(name) {
-  const [firstPart, secondPart] = name.split(/ [-–/] /);
-  const isTranslation =
-    secondPart && (firstPart === secondPart || isAlbanianText(secondPart));
-  return isTranslation ? firstPart : name;
-}
-
-/** The Latin-script name in the local language, or null. */
-export function getLocalName(tags) {
-  const name = cleanLatinName(getLatinName(tags) ?? tags['name:cnr']);
-  return name && removeSecondLanguage(name);
-}
-
-function getTaggedRussianName(tags) {
-  const isNameRussian = RUSSIAN_LETTER_PATTERN.test(tags.name ?? '');
-  const text = tags['name:ru'] ?? (isNameRussian ? tags.name : null);
-  const name = cleanName(text);
-  return name && isRussianText(name) ? name : null;
-}
-
-function getTaggedEnglishName(tags) {
-  const name = cleanName(tags['name:en']);
-  return name && isLatinText(name) ? name : null;
-}
-
-/** The name that the place has of its own, from any language; null when it has none or only repeats its kind. */
-export function getOwnName(tags, subcategory) {
-  const name =
-    getLocalName(tags) ??
-    getTaggedEnglishName(tags) ??
-    cleanLatinName(tags.int_name ?? tags['name:ru']);
-  return name && !isKindName(name, subcategory) ? name : null;
-}
+const RUSSIAN_TERM_STEMS = [
+  ...GENERIC_TERMS.map(term => term.ru.toLowerCase().slice(0, 5)),
+  ...['храм', 'обелиск', 'стела', 'особняк'],
+];
 
 function buildKindNames(subcategory, operatorName) {
+  const hasOperator =
+    Boolean(operatorName) && !isKindName(operatorName, subcategory);
   const [ru, en, local] = KIND_NAMES[subcategory].map(kindName =>
-    operatorName && !isKindName(operatorName, subcategory)
-      ? `${kindName} ${operatorName}`
-      : kindName,
+    hasOperator ? `${kindName} ${operatorName}` : kindName,
   );
-  return {ru, en, local, isKindOnly: ru === KIND_NAMES[subcategory][0]};
+  return {ru, en, local, isKindOnly: !hasOperator};
 }
 
-function buildSignNames(name, tags) {
-  // Where the only name is Russian, the transliteration stands in for the sign.
-  const isRussianOnly =
-    !getTaggedEnglishName(tags) &&
-    (!tags.name || RUSSIAN_LETTER_PATTERN.test(tags.name));
-  const ru = (isRussianOnly && getTaggedRussianName(tags)) || name;
-  return {ru, en: name, local: name};
+function buildSignNames(name) {
+  return {ru: name, en: name, local: name};
 }
 
-/** A tagged name in lower case is a mapper's remark (`пляж с песком`) more often than a name. */
-function isRemark(text, tags) {
-  return Boolean(getLocalName(tags)) && /^\p{Ll}/u.test(text ?? '');
+/** A tagged translation in lower case is a mapper's remark (`пляж с песком`) more often than a name. */
+function isRemark(tags, key) {
+  return hasLocalName(tags) && /^\p{Ll}/u.test(tags[key] ?? '');
 }
 
-function buildTranslatedNames(local, tags, subcategory) {
+function selectRussianName(tags, subcategory, translation) {
+  const taggedName = isRemark(tags, 'name:ru') ? null : getRussianName(tags);
+  const isComplete =
+    taggedName &&
+    (!translation.termSource ||
+      / \p{Ll}/u.test(taggedName) ||
+      RUSSIAN_TERM_STEMS.some(stem => taggedName.toLowerCase().includes(stem)));
+  if (isComplete) {
+    return taggedName;
+  }
+  if (taggedName && translation.termSource === 'subcategory') {
+    const term = getGenericTerm(DEFAULT_SPELLING_BY_SUBCATEGORY[subcategory]);
+    return `${term.ru} ${taggedName}`;
+  }
+  return translation.ru;
+}
+
+function selectEnglishName(tags, local, translation) {
+  const taggedName = isRemark(tags, 'name:en') ? null : getEnglishName(tags);
+  const isTranslation =
+    taggedName &&
+    foldText(taggedName) !== foldText(local) &&
+    splitGenericTerm(taggedName).specificName &&
+    (taggedName.includes(' ') || !translation.termSource);
+  return isTranslation ? taggedName : translation.en;
+}
+
+function buildSightNames(local, tags, subcategory) {
   const translation = translateName(local, subcategory);
-  let ru = isRemark(tags['name:ru'], tags) ? null : getTaggedRussianName(tags);
-  let en = isRemark(tags['name:en'], tags) ? null : getTaggedEnglishName(tags);
-
-  const term = getGenericTerm(DEFAULT_SPELLING_BY_SUBCATEGORY[subcategory]);
-  if (term && /^\p{Lu}[^ ]*$|^Свят\S+ \S+$/u.test(ru ?? '')) {
-    ru = ru === term.ru ? null : `${term.ru} ${ru}`;
-  }
-  const isUntranslated = en === local || (en && term && !en.includes(' '));
-  if (isUntranslated || (en && !splitGenericTerm(en).specificName)) {
-    en = null;
-  }
-  const isSign = !translation.hasTerm && getCategory(subcategory) !== 'sight';
   return {
-    ru: ru ?? (isSign ? local : translation.ru),
-    en: en ?? translation.en,
+    ru: selectRussianName(tags, subcategory, translation),
+    en: selectEnglishName(tags, local, translation),
     local,
   };
 }
 
-export function buildSettlementNames(tags) {
+/** Автовокзал Херцег Нови becomes Автовокзал Херцег-Нови. */
+function hyphenateTownName(russianName) {
+  return russianName.replace(/( [А-Я][а-я]+) ([А-Я][а-я]+)$/, '$1-$2');
+}
+
+/** Mappers translate `Autobuska stanica` in three ways; one translation keeps a list uniform. */
+function buildServiceNames(local, tags, subcategory) {
+  const {en, termSource, ...translation} = translateName(local, subcategory);
+  const ru = TOWN_NAMED_SERVICES.includes(subcategory)
+    ? hyphenateTownName(translation.ru)
+    : translation.ru;
+  return termSource && hasLocalName(tags)
+    ? {ru, en, local}
+    : {
+        ru: getRussianName(tags) ?? local,
+        en: getEnglishName(tags) ?? local,
+        local,
+      };
+}
+
+function buildSettlementNames(tags) {
   const local = getLocalName(tags);
-  const ru = getTaggedRussianName(tags) ?? transcribeToponym(local);
-  return {ru, en: local, local};
+  return (
+    local && {
+      ru: getRussianName(tags) ?? transcribeToponym(local),
+      en: local,
+      local,
+    }
+  );
+}
+
+function buildBankNames(tags, subcategory) {
+  const bankName = normalizeBankName(
+    getOwnName(tags, subcategory) ?? getOperatorName(tags) ?? '',
+  );
+  return subcategory === 'bank' && bankName
+    ? buildSignNames(bankName)
+    : buildKindNames(subcategory, bankName);
+}
+
+function buildBusinessNames(name, tags, subcategory) {
+  if (hasLocalName(tags)) {
+    return buildSignNames(name);
+  }
+  // Hundreds of shops have only a `name:en` that is a delivery route's note: `Idea rogami podgorica`.
+  if (subcategory === 'supermarket') {
+    const chainName = findChainName(name);
+    return chainName ? buildSignNames(chainName) : null;
+  }
+  return {
+    ...buildSignNames(name),
+    ru: (!getEnglishName(tags) && getRussianName(tags)) || name,
+  };
 }
 
 /**
  * Returns `{ru, en, local}`, with `isKindOnly` set when they name only the kind
- * of the place. Null for an unnamed place of a kind that needs a name.
+ * of the place. Null for a place without a usable name, unless its kind will do.
  */
 export function buildNames(tags, subcategory) {
   if (subcategory === 'settlement') {
-    return getLocalName(tags) && buildSettlementNames(tags);
+    return buildSettlementNames(tags);
   }
-  const ownName = getOwnName(tags, subcategory);
-  const operatorName = cleanLatinName(tags.brand ?? tags.operator);
-
   if (subcategory === 'atm' || subcategory === 'bank') {
-    const bankName = normalizeBankName(ownName ?? operatorName ?? '');
-    return subcategory === 'bank' && bankName
-      ? {ru: bankName, en: bankName, local: bankName}
-      : buildKindNames(subcategory, bankName);
+    return buildBankNames(tags, subcategory);
   }
-  if (!ownName) {
-    // Who runs a public service says nothing to a traveller.
-    const isOperatorShown = ![
-      'post',
-      'tourist_office',
-      'toilets',
-      ...PUBLIC_SERVICES,
-    ].includes(subcategory);
+  if (KIND_ONLY_SUBCATEGORIES.includes(subcategory)) {
+    return buildKindNames(subcategory, getOperatorName({brand: tags.brand}));
+  }
+
+  const name = getOwnName(tags, subcategory);
+  const isPublicService = PUBLIC_SERVICES.includes(subcategory);
+  if (!name) {
+    const operatorName = isPublicService ? null : getOperatorName(tags);
     return KIND_NAMES[subcategory]
-      ? buildKindNames(subcategory, isOperatorShown ? operatorName : null)
+      ? buildKindNames(subcategory, operatorName)
       : null;
   }
   if (subcategory === 'hotspot') {
     return buildKindNames(
       subcategory,
-      ownName.replace(/^(free )?wi-?fi /i, ''),
+      name.replace(/^(free )?wi-?fi |[()]/gi, ''),
     );
   }
-  const isTranslated =
-    getCategory(subcategory) === 'sight' ||
-    PUBLIC_SERVICES.includes(subcategory);
-  return isTranslated
-    ? buildTranslatedNames(ownName, tags, subcategory)
-    : buildSignNames(ownName, tags);
+  if (getCategory(subcategory) === 'sight') {
+    return buildSightNames(name, tags, subcategory);
+  }
+  return isPublicService
+    ? buildServiceNames(name, tags, subcategory)
+    : buildBusinessNames(name, tags, subcategory);
 }

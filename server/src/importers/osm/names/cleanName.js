@@ -21,11 +21,13 @@ function convertAllCaps(name) {
   if (!isAllCaps) {
     return name;
   }
-  return name.replace(/[\p{L}'’]+/gu, word =>
-    ROMAN_NUMERAL_PATTERN.test(word) || !/[AEIOUYАЕИОУЫЭЮЯ]/.test(word)
-      ? word
-      : capitalize(word.toLowerCase()),
-  );
+  return name
+    .replaceAll(' I ', ' i ')
+    .replace(/[\p{L}'’]+/gu, word =>
+      ROMAN_NUMERAL_PATTERN.test(word) || !/[AEIOUYАЕИОУЫЭЮЯ]/.test(word)
+        ? word
+        : capitalize(word.toLowerCase()),
+    );
 }
 
 /** Tidies a mapper's spelling: quotes, ALL CAPS, spaces and the first letter. Null when nothing usable is left. */
@@ -38,6 +40,8 @@ export function cleanName(text) {
       .replace(QUOTED_TEXT_PATTERN, ' $1 ')
       .replace(QUOTE_PATTERN, ' ')
       .replace(/_/g, ' ')
+      .replace(/[`´]/g, '’')
+      .replace(/(?<=\p{Ll})(?=Sv\.)/gu, ' ')
       .replace(/(sv\.|st\.)(?=\p{L})/giu, '$1 '),
   )
     .replace(/ (?=[,)])|(?<=\() /g, '')

@@ -1,4 +1,4 @@
-import {capitalize, foldText} from './cleanName.js';
+import {foldText} from './cleanName.js';
 import {transcribeToRussian} from './transcribeToRussian.js';
 
 function compileEntries(rows) {
@@ -17,16 +17,16 @@ const SAINTS = compileEntries([
   ['jovana?|ivana?|giovanni|john', 'Иоанна', 'John'],
   ['d[j]?ord[j]?[ea]|georgi(ja|je|e)|giorgio|george|jurja', 'Георгия', 'George'],
   ['petar|petra|pietro|peter', 'Петра', 'Peter'], ['pavl[ae]|paul', 'Павла', 'Paul'],
-  ['ilij[ae]|ilja|elias|elijah', 'Илии', 'Elijah'], ['sav[ae]', 'Саввы', 'Sava'],
+  ['ilij[ae]|ilja|elias?|elijah', 'Илии', 'Elijah'], ['sav[ae]', 'Саввы', 'Sava'],
   ['miha[ij]l[ao]?|mihovila?|michael', 'Михаила', 'Michael'], ['tom[ae]|thomas', 'Фомы', 'Thomas'],
   ['st(e|je)[fvp]ana?|scepana?', 'Стефана', 'Stephen'], ['andrij[ae]|andrew', 'Андрея', 'Andrew'],
-  ['ant[uo]na?|antonij[ae]', 'Антония', 'Anthony'], ['luk[ae]', 'Луки', 'Luke'],
-  ['vasilij[ae]', 'Василия', 'Basil'], ['tri[fp]una?', 'Трифона', 'Tryphon'],
-  ['jeremij[ae]', 'Иеремии', 'Jeremiah'], ['dimitrij[ae]', 'Димитрия', 'Demetrius'],
-  ['pantel(ij[ae]|e[ij]mona?)', 'Пантелеимона', 'Panteleimon'], ['srdja?n?a?', 'Сергия', 'Sergius'],
+  ['ant[uo]na?|antonij[ae]|anthony|antonio', 'Антония', 'Anthony'], ['luk[ae]', 'Луки', 'Luke'],
+  ['vasilij[ae]|basilio', 'Василия', 'Basil'], ['tri[fp]una?', 'Трифона', 'Tryphon'],
+  ['jeremij[ae]|jeremiah', 'Иеремии', 'Jeremiah'], ['dimitrij[ae]', 'Димитрия', 'Demetrius'],
+  ['pantel(ij[ae]|e[ij]mona?)', 'Пантелеимона', 'Panteleimon'], ['srdja?n?a?|sergeja', 'Сергия', 'Sergius'],
   ['simeona?', 'Симеона', 'Simeon'], ['mark[oa]', 'Марка', 'Mark'], ['rok[oa]?', 'Роха', 'Roch'],
-  ['mat(ej|eja|ije|ija)', 'Матфея', 'Matthew'], ['vid|vida', 'Вита', 'Vitus'],
-  ['kozm[ae]|kuzm[ae]', 'Космы', 'Cosmas'], ['damjana?', 'Дамиана', 'Damian'],
+  ['mat(ej|eja|ije|ija)', 'Матфея', 'Matthew'], ['vida?|vito', 'Вита', 'Vitus'],
+  ['kozm[ae]|kuzm[ae]|cosma', 'Космы', 'Cosmas'], ['damjana?|damiano', 'Дамиана', 'Damian'],
   ['kirika', 'Кирика', 'Cyricus'], ['julite', 'Иулитты', 'Julitta'], ['min[ae]', 'Мины', 'Menas'],
   ['jeronima?', 'Иеронима', 'Jerome'], ['leopolda?', 'Леопольда', 'Leopold'],
   ['vladimira?', 'Владимира', 'Vladimir'], ['h?aritona?', 'Харитона', 'Chariton'],
@@ -34,10 +34,12 @@ const SAINTS = compileEntries([
   ['franj[eoa]', 'Франциска', 'Francis'], ['lazara?', 'Лазаря', 'Lazarus'],
   ['eustahij[ae]|jevstatij[ae]', 'Евстафия', 'Eustace'], ['atanasij[ae]', 'Афанасия', 'Athanasius'],
   ['aleksand(ar|ra)', 'Александра', 'Alexander'], ['konstantina?', 'Константина', 'Constantine'],
+  ['lovr[eo]', 'Лаврентия', 'Lawrence'], ['teodora?', 'Феодора', 'Theodore'],
+  ['klimenta?', 'Климента', 'Clement'], ['ja?kova?', 'Иакова', 'James'],
   ['petk[ae]|paraskev[ae]|venerand[ae]', 'Параскевы', 'Paraskeva', 'f'],
   ['ne(dj|d)elj[ae]|domenica', 'Недели', 'Nedelja', 'f'], ['ann?[ae]', 'Анны', 'Anne', 'f'],
   ['marij[ae]|maria|mary', 'Марии', 'Mary', 'f'], ['varvar[ae]|barbar[ae]', 'Варвары', 'Barbara', 'f'],
-  ['tekl[ae]', 'Фёклы', 'Thecla', 'f'], ['klar[ae]', 'Клары', 'Clare', 'f'],
+  ['te[kc]l[ae]', 'Фёклы', 'Thecla', 'f'], ['klar[ae]', 'Клары', 'Clare', 'f'],
   ['katarin[ae]|ekaterin[ae]', 'Екатерины', 'Catherine', 'f'], ['jelen[ae]', 'Елены', 'Helen', 'f'],
 ]);
 
@@ -45,8 +47,9 @@ const SAINTS = compileEntries([
 const EPITHETS = compileEntries([
   ['krstitelja?', 'Крестителя', 'the Baptist'], ['bogoslova?', 'Богослова', 'the Theologian'],
   ['ostrosk(i|oga?)', 'Острожского', 'of Ostrog'], ['cetinjsk(i|oga?)', 'Цетинского', 'of Cetinje'],
-  ['padovansk(i|oga?)', 'Падуанского', 'of Padua'], ['nevsk(i|oga?)', 'Невского', 'Nevsky'],
-  ['mirotociv(i|oga?)', 'Мироточивого', 'the Myrrh-Streaming'], ['i|and', 'и', 'and'],
+  ['padovansk(i|oga?)|padua', 'Падуанского', 'of Padua'], ['nevsk(i|oga?)', 'Невского', 'Nevsky'],
+  ['radonjesk(i|oga?)', 'Радонежского', 'of Radonezh'], ['usakova', 'Ушакова', 'Ushakov'],
+  ['mirotociv(i|oga?)', 'Мироточивого', 'the Myrrh-Streaming'], ['i|e|and', 'и', 'and'],
 ]);
 
 // Feasts and other dedications that are not a saint's name, matched against the whole rest of a name.
@@ -55,9 +58,9 @@ const FEASTS = compileEntries([
   ['uspenj[ae]( pres\\w+)?( bogorodice)?|velik[ae] gospo\\w+', 'Успения Богородицы', 'the Dormition'],
   ['rodjenj[ae]( pres\\w+)? bogorodice|mal[ae] gospo\\w+', 'Рождества Богородицы', 'the Nativity of the Virgin'],
   ['pokrova?( pres\\w+)?( bogorodice)?', 'Покрова Богородицы', 'the Intercession'],
-  ['vavedenj[ae]( pres\\w+)?( bogorodice)?', 'Введения Богородицы', 'the Presentation of the Virgin'],
+  ['vavedenj[ae]( pres\\w+)?( bogorodice)?|presentation virgin', 'Введения Богородицы', 'the Presentation of the Virgin'],
   ['(presvet[ae] )?bogorodic[ae]|gosp[ae]|gospodj[ae]|blazene djevice marije', 'Богородицы', 'Our Lady'],
-  ['(presvet\\w+ )?troji[cs]\\w+', 'Святой Троицы', 'the Holy Trinity'],
+  ['(presvet\\w+ )?troji[cs]\\w+|trinita', 'Святой Троицы', 'the Holy Trinity'],
   ['preobrazenj[ae]( gospodnjeg?| hristovog?)?', 'Преображения Господня', 'the Transfiguration'],
   ['vaznesenj[ae]( gospodnjeg?| hristovog?)?', 'Вознесения Господня', 'the Ascension'],
   ['hristovog vaskrsenja|vaskrsenj[ae]( hristovog?)?', 'Воскресения Христова', 'the Resurrection'],
@@ -72,42 +75,62 @@ const FEASTS = compileEntries([
 
 const SAINT_MARKER_PATTERN = /^(sv|svet(i|a|e|oga?|ih)|sta?|san|santa|saint)$/;
 const OMITTED_WORD_PATTERN =
-  /^(of|the|apostola?|arhan(g|dj)ela?|archangel|arhidjakona|(veliko)?mucenika|proroka|oca)$/;
+  /^(of|the|apostola?|arhan(g|dj)ela?|archangel|arhidjakona|(veliko)?mucenika|vmc|proroka|oca)$/;
 
 function findEntry(entries, text) {
-  return entries.find(({pattern}) => pattern.test(foldText(text)));
+  const foldedText = foldText(text);
+  return entries.find(({pattern}) => pattern.test(foldedText));
+}
+
+/** The names and epithets at the start of `words`; a repeated name (`Petke - Venerande`) counts once. */
+function listSaintEntries(words) {
+  const entries = words.map(
+    word => findEntry(SAINTS, word) ?? findEntry(EPITHETS, word),
+  );
+  const endIndex = entries.indexOf(undefined);
+  const leadingEntries = endIndex === -1 ? entries : entries.slice(0, endIndex);
+  return leadingEntries.filter(
+    (entry, index) => entry !== leadingEntries[index - 1],
+  );
 }
 
 function translateSaints(words) {
-  const entries = words.map(
-    word =>
-      findEntry([...SAINTS, ...EPITHETS], word) ?? {
-        ru: transcribeToRussian(word),
-        en: word,
-      },
+  const entries = listSaintEntries(words);
+  // A surname tells St Ivan Crnojević from St John.
+  const surnames = words.filter(
+    word => /(ić|ic)a?$/.test(word) && !findEntry(SAINTS, word),
+  );
+  entries.push(
+    ...surnames.map(word => ({
+      ru: transcribeToRussian(word),
+      en: word.replace(/a$/, ''),
+    })),
   );
   const isPlural = entries.some(entry => entry.en === 'and');
   const singularTitle = entries[0].gender === 'f' ? 'Святой' : 'Святого';
   const joinWords = language => entries.map(entry => entry[language]).join(' ');
   return {
-    ru: `${isPlural ? 'Святых' : singularTitle} ${capitalize(joinWords('ru'))}`,
+    ru: `${isPlural ? 'Святых' : singularTitle} ${joinWords('ru')}`,
     en: `${isPlural ? 'Sts' : 'St'} ${joinWords('en')}`,
   };
 }
 
 /**
- * Translates `Sv. Nikole` into `{ru: 'Святого Николая', en: 'St Nicholas'}`.
- * Null when `text` names neither a known saint nor a feast.
+ * Translates `Sv. Nikole` into `{ru: 'Святого Николая', en: 'St Nicholas'}`,
+ * without a trailing location or year. Null when `text` names neither a known
+ * saint nor a feast. Unless `isReligious`, only a name that says "saint" counts.
  */
-export function translateDedication(text) {
-  const allWords = text.replace(/\(.*?\)/g, '').match(/[\p{L}\d]+/gu) ?? [];
+export function translateDedication(text, {isReligious}) {
+  const [dedicationText] = text.split(/ (?:u|na|pod|-) |[,(]/);
+  const allWords = dedicationText.match(/\p{L}+/gu) ?? [];
+  const isMarker = word => SAINT_MARKER_PATTERN.test(foldText(word));
+  const hasSaintMarker = allWords.some(isMarker);
+  if (!hasSaintMarker && !isReligious) {
+    return null;
+  }
+
   const words = allWords.filter(
-    word =>
-      !SAINT_MARKER_PATTERN.test(foldText(word)) &&
-      !OMITTED_WORD_PATTERN.test(foldText(word)),
-  );
-  const hasSaintMarker = allWords.some(word =>
-    SAINT_MARKER_PATTERN.test(foldText(word)),
+    word => !isMarker(word) && !OMITTED_WORD_PATTERN.test(foldText(word)),
   );
   const feast =
     findEntry(FEASTS, words.join(' ')) ?? findEntry(FEASTS, allWords.join(' '));
@@ -115,5 +138,5 @@ export function translateDedication(text) {
     return {ru: feast.ru, en: feast.en};
   }
   const startsWithSaint = words.length > 0 && findEntry(SAINTS, words[0]);
-  return hasSaintMarker && startsWithSaint ? translateSaints(words) : null;
+  return startsWithSaint ? translateSaints(words) : null;
 }

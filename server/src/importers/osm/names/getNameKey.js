@@ -17,7 +17,9 @@ export function getNameKey(name, subcategory) {
   }
   if (getCategory(subcategory) === 'sight') {
     const {specificName} = splitGenericTerm(name);
-    const dedication = translateDedication(specificName);
+    const dedication = translateDedication(specificName, {
+      isReligious: ['church', 'monastery'].includes(subcategory),
+    });
     return foldText(dedication?.en ?? (specificName || name));
   }
   const words = listFoldedWords(name);

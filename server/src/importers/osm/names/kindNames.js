@@ -34,7 +34,7 @@ export const KIND_NAMES = {
   post: ['Почта', 'Post office', 'Pošta'],
   beach: ['Пляж', 'Beach', 'Plaža'],
   viewpoint: ['Смотровая площадка', 'Viewpoint', 'Vidikovac'],
-  waterfall: ['Водопад', 'Waterfall', 'Vodopad'],
+  
   museum: ['Музей', 'Museum', 'Muzej'],
 };
 
@@ -43,16 +43,12 @@ export const KIND_NAMES = {
 const KIND_SYNONYMS = {
   cafe: /^(caff?e|kafe|coffee|caffe bar)$/,
   atm: /^(atm bankomat|bankomat atm|cash machine)$/,
-  pharmacy: /^(farmacia|barnatore|drugstore)$/,
+  pharmacy: /^(farmacia|barnatore|drugstore|apteka)$/,
   hotspot: /^((free|besplatan|public) )?wi ?fi$/,
   dentist: /^(zubar|stomatoloska ordinacija)$/,
-  fuel: /^(benzinska( stanica)?|pumpa|gas station|benzin)$/,
+  fuel: /^(benzinska( stanica)?|pumpa|gas station|benzin|avtozapravka|zapravka|azs)$/,
   supermarket: /^((mini ?)?market|prodavnica|grocery( store)?|shop|store|magazin|produkti)$/,
-  taxi: /^(taxi|taksi|bus)( station| stand)?$/,
   parking: /^((free|paid|public|temporary|underground|automobilnaja|avtomobilnaja|parkiraliste|parking|parkovka) ?)+$/,
-  toilets: /^(wc|toilet|public toilets?|javni toalet)$/,
-  tourist_office: /^(tourist|tourism|turisticka|turisticki|info|visitor)\b|turisticke organizacije/,
-  post: /^(post|posta|ptt|\d{5})\b/,
 };
 
 /** Whether `name` says no more than the kind of the place, like a pharmacy named `Apoteka`. */
@@ -72,7 +68,10 @@ const BANK_SPELLINGS = [
   [/^(prva|priva|pva) ?(bank|crnogorska|$)/, 'Prva banka'],
   [/^hipotekarna/, 'Hipotekarna banka'],
   [/^lovcen/, 'Lovćen banka'],
-  [/^addiko/, 'Addiko Bank'],
+  [/^ziraat/, 'Ziraat Bank'],
+  [/^atlas/, 'Atlas banka'],
+  [/^adriatic/, 'Adriatic Bank'],
+  [/^addi[kt]o/, 'Addiko Bank'],
   [/^euronet/, 'Euronet'],
   [/^money ?get/, 'MoneyGet'],
 ];
@@ -85,5 +84,22 @@ export function normalizeBankName(name) {
   return (
     BANK_SPELLINGS.find(([pattern]) => pattern.test(foldedName))?.[1] ??
     bankName
+  );
+}
+
+const SUPERMARKET_CHAINS = [
+  'Voli',
+  'IDEA',
+  'Aroma',
+  'Franca',
+  'Laković',
+  'HDL',
+  'Mix Markt',
+];
+
+export function findChainName(name) {
+  const foldedName = ` ${foldText(name)} `;
+  return SUPERMARKET_CHAINS.find(chain =>
+    foldedName.includes(` ${foldText(chain)} `),
   );
 }

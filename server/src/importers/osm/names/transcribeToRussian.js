@@ -4,7 +4,7 @@ import {capitalize} from './cleanName.js';
 // prettier-ignore
 const SPELLING_RULES = [
   [/dž|đ|(?<=^|r)dj|dj(?=[aiou])/, 'дж'],
-  [/(?<=[ln])ja/, 'я'], [/(?<=[ln])je/, 'е'], [/(?<=[ln])ji/, 'и'], [/(?<=[ln])jo/, 'ё'],
+  [/(?<=[ln])ja/, 'я'], [/(?<=[ln])je/, 'е'], [/(?<=[ln])ji/, 'и'], [/(?<=l)jo/, 'ё'], [/(?<=n)jo/, 'ьо'],
   [/(?<=[ln])ju/, 'ю'], [/(?<=[ln])j/, 'ь'],
   [/(?<=^|[aeiou])ja/, 'я'], [/(?<=^|[aeiou])je/, 'е'], [/(?<=[aeiou])ji/, 'и'],
   [/(?<=^|[aeiou])jo/, 'йо'], [/(?<=^|[aeiou])ju/, 'ю'],
@@ -33,7 +33,8 @@ const LETTER_PATTERN = new RegExp(
 );
 
 function transcribeWord(word) {
-  if (/^[IVX]{2,}$|^[VX]$/.test(word)) {
+  // Roman numerals, and acronyms that have no Cyrillic form.
+  if (/^[IVX]+$|^[A-Z]*[QWXY][A-Z]*$/.test(word)) {
     return word;
   }
   const russian = word

@@ -1,143 +1,144 @@
-import {capitalize, foldText} from './cleanName.js';
+import {capitalize} from './cleanName.js';
+import {translateWords} from './commonWords.js';
 import {translateDedication} from './dedications.js';
-import {ADJECTIVES, DEFAULT_SPELLING_BY_SUBCATEGORY} from './genericTerms.js';
+import {isAlbanianText, isForeignText} from './detectLanguage.js';
+import {DEFAULT_SPELLING_BY_SUBCATEGORY} from './genericTerms.js';
 import {getGenericTerm, splitGenericTerm} from './splitGenericTerm.js';
-import {transcribeToRussian} from './transcribeToRussian.js';
+import {translateAdjective} from './translateAdjective.js';
 
-// English, German or Italian words, which Montenegrin transcription would garble.
-const FOREIGN_TEXT_PATTERN =
-  /w|ck|ph|ee|oo|ea\b|ou|ch|tion|ing\b|ss|tt|zz|[ao]y\b|\b(the|of|and|on|to|old|view|point|ruins?|former|free|club|house|natural|magic|light|mountain|ancient|adventures?|little|small|big|far|quiet|city|central|public|private|paid|alte?s?|di|del|forte?)\b/i;
-const ALBANIAN_TEXT_PATTERN = /[ëç]|xh|\s[eië]\s/i;
-
-const RUSSIAN_ENDINGS = {f: 'ая', n: 'ое', p: 'ые'};
-const POSSESSIVE_ENDINGS = {m: '', f: 'а', n: 'о', p: 'ы'};
-
-export function isForeignText(text) {
-  return FOREIGN_TEXT_PATTERN.test(text) && !/[ëçčćđšž]|xh/i.test(text);
-}
-
-export function isAlbanianText(text) {
-  return ALBANIAN_TEXT_PATTERN.test(text);
-}
-
-function toRussian(text) {
-  return isForeignText(text) ? text : transcribeToRussian(text);
-}
-
-function inflectAdjective(masculineForm, gender) {
-  return gender === 'm'
-    ? masculineForm
-    : (masculineForm.slice(0, -2) + RUSSIAN_ENDINGS[gender]).replace(
-        /кые$/,
-        'кие',
-      );
-}
-
-/** `Pivski` becomes Пивский and `Titova` Титова, in `gender`; null when `word` is no known kind of adjective. */
-function translateAdjective(word, gender) {
-  const stem = word.replace(/[aeio]$/i, '');
-  const foldedStem = foldText(stem);
-  if (Object.hasOwn(ADJECTIVES, foldedStem)) {
-    const [ru, en] = ADJECTIVES[foldedStem];
-    return {ru: inflectAdjective(ru, gender), en};
-  }
-  const russianStem = capitalize(transcribeToRussian(stem));
-  if (/[sščć]k$/.test(stem)) {
-    const masculineForm = `${russianStem.replace(/(?<=[чш])к$/, 'ск')}ий`;
-    return {ru: inflectAdjective(masculineForm, gender), en: capitalize(word)};
-  }
-  if (/..(ov|ev|in)$/.test(stem)) {
-    return {ru: russianStem + POSSESSIVE_ENDINGS[gender], en: capitalize(word)};
-  }
-  return null;
-}
-
-function formatEnglish(term, specificName) {
-  // `Museum of Money` and `Viewpoint on Budva` already read as English.
-  const template = /^(of|on|to|for) /i.test(specificName)
-    ? `${getEnglishTerm(term)} *`
-    : term.en;
-  return capitalize(template.replace('*', () => specificName).trim());
-}
+const RELIGIOUS_SUBCATEGORIES = ['church', 'monastery'];
+// A place of these kinds is often named after something else: a beach after a
+// tower, a car park after a beach. Only its own generic word says what it is.
+// prettier-ignore
+const NAMESAKE_SUBCATEGORIES = [
+  'beach', 'viewpoint', 'bay', 'cave', 'peak', 'parking', 'bus_station', 'train_station',
+];
+const ENGLISH_PREPOSITION_PATTERN = /^(of|on|to|for|in|at|near|below|from) /;
+const ENGLISH_TERM_PATTERN =
+  /\b(beach|monastery|church|marina|bridge|mosque|lake|fortress)$/i;
 
 function getEnglishTerm(term) {
   return term.en.replace(/( of)? ?\* ?/, '');
 }
 
-function translateLeadingAdjectives(term, specificName) {
-  const adjectives = specificName
+function formatEnglish(term, specificName) {
+  const template = ENGLISH_PREPOSITION_PATTERN.test(specificName)
+    ? `${getEnglishTerm(term)} *`
+    : term.en;
+  return capitalize(template.replace('*', () => specificName));
+}
+
+/** `Veliki gradski` and the term `park` become Большой городской парк; null when a word is no adjective. */
+function translateAdjectivePhrase(text, term) {
+  const adjectives = text
     .split(' ')
     .map(word => translateAdjective(word, term.gender));
-  if (isForeignText(specificName) || !adjectives.every(Boolean)) {
+  if (!adjectives.every(Boolean)) {
     return null;
   }
-  const joinWords = language =>
-    adjectives.map(word => word[language]).join(' ');
+  const ru = adjectives.map(word =>
+    word.isProper ? word.ru : word.ru.toLowerCase(),
+  );
+  const en = adjectives.map(word => word.en).join(' ');
   return {
-    ru: `${joinWords('ru')} ${term.ru.toLowerCase()}`,
-    en: `${joinWords('en')} ${getEnglishTerm(term)}`,
+    ru: capitalize(`${ru.join(' ')} ${term.ru.toLowerCase()}`),
+    en: adjectives[0].isProper
+      ? formatEnglish(term, en)
+      : `${en} ${getEnglishTerm(term)}`,
   };
 }
 
-function translateWithTerm({term, specificName, isTermLast}) {
-  if (!specificName) {
-    return {ru: term.ru, en: getEnglishTerm(term)};
-  }
-  const dedication = translateDedication(specificName);
-  if (dedication) {
-    const isReligious = ['church', 'monastery'].includes(term.subcategory);
-    return {
+function translateDedicatedName({term, specificName}) {
+  const isReligious = RELIGIOUS_SUBCATEGORIES.includes(term.subcategory);
+  const dedication = translateDedication(specificName, {isReligious});
+  return (
+    dedication && {
       ru: `${term.ru} ${dedication.ru}`,
       en: isReligious
         ? `${getEnglishTerm(term)} of ${dedication.en}`
         : formatEnglish(term, specificName),
-    };
+    }
+  );
+}
+
+/** The words stay as they are; Russian quotes them after the generic word. */
+function translateForeignName({term, specificName}, name) {
+  const isProperName = /^\p{Lu}\S*$/u.test(specificName);
+  return {
+    ru: `${term.ru} «${name}»`,
+    en: isProperName ? formatEnglish(term, specificName) : name,
+  };
+}
+
+function translateParts(parts, name) {
+  const {term, specificName, isTermLast} = parts;
+  if (!specificName) {
+    return {ru: term.ru, en: getEnglishTerm(term)};
   }
-  const adjectiveTranslation =
-    isTermLast && translateLeadingAdjectives(term, specificName);
+  const dedicatedName = translateDedicatedName(parts);
+  if (dedicatedName) {
+    return dedicatedName;
+  }
+  if (isForeignText(specificName) && !isAlbanianText(name)) {
+    return translateForeignName(parts, name);
+  }
+  const hasAdjectives = isTermLast && !ENGLISH_TERM_PATTERN.test(name);
+  const words = translateWords(specificName);
   return (
-    adjectiveTranslation || {
-      ru: `${term.ru} ${toRussian(specificName)}`,
-      en: formatEnglish(term, specificName),
+    (hasAdjectives && translateAdjectivePhrase(specificName, term)) || {
+      ru: `${term.ru} ${words.ru}`,
+      en: formatEnglish(term, words.en),
     }
   );
 }
 
 /** `Gradska biblioteka Ljubo Anđelić`: an adjective and a term, then a proper name. */
-function translateInnerTerm(localName) {
-  const [firstWord, ...otherWords] = localName.split(' ');
+function translateInnerTerm(name, isFittingTerm) {
+  const [firstWord, ...otherWords] = name.split(' ');
   const {term, specificName, isTermLast} = splitGenericTerm(
     otherWords.join(' '),
   );
   const start =
-    term && !isTermLast && translateLeadingAdjectives(term, firstWord);
-  return start
-    ? {
-        ru: `${start.ru} ${toRussian(specificName)}`,
-        en: `${start.en} ${specificName}`,
-      }
-    : null;
+    isFittingTerm(term) &&
+    !isTermLast &&
+    translateAdjectivePhrase(firstWord, term);
+  if (!start) {
+    return null;
+  }
+  const words = translateWords(specificName);
+  return {ru: `${start.ru} ${words.ru}`, en: `${start.en} ${words.en}`};
 }
 
 /**
  * Russian and English forms of a Latin-script name: the generic word is
- * translated and the rest transcribed. A name without a generic word gets that
- * of its `subcategory`. `hasTerm` is false when neither has one.
+ * translated and the rest transcribed. `termSource` is `name`, `subcategory`
+ * when the name had no generic word and got that of its kind, or null.
  */
 export function translateName(localName, subcategory) {
-  const parts = splitGenericTerm(localName);
-  if (parts.term) {
-    return {...translateWithTerm(parts), hasTerm: true};
-  }
-  const innerTranslation = translateInnerTerm(localName);
-  if (innerTranslation) {
-    return {...innerTranslation, hasTerm: true};
+  // Brackets hold a second name, which the local name still shows. `JU` is a legal form.
+  const name = localName.replace(/^JU | \(.*\)| \/ .*/g, '');
+  const isFittingTerm = term =>
+    term &&
+    (term.subcategory === subcategory ||
+      !NAMESAKE_SUBCATEGORIES.includes(subcategory));
+
+  const parts = splitGenericTerm(name);
+  const translation = isFittingTerm(parts.term)
+    ? translateParts(parts, name)
+    : translateInnerTerm(name, isFittingTerm);
+  if (translation) {
+    return {...translation, termSource: 'name'};
   }
   const term = getGenericTerm(DEFAULT_SPELLING_BY_SUBCATEGORY[subcategory]);
-  if (!term) {
-    return {ru: toRussian(localName), en: localName, hasTerm: false};
+  if (term) {
+    return {
+      ...translateParts({term, specificName: name}, name),
+      termSource: 'subcategory',
+    };
   }
-  const {ru, en} = translateWithTerm({...parts, term});
-  const isDescription = isForeignText(localName) && localName.includes(' ');
-  return {ru, en: isDescription ? localName : en, hasTerm: true};
+  return {
+    ru: isForeignText(name) ? name : translateWords(name).ru,
+    en: name,
+    termSource: null,
+  };
 }

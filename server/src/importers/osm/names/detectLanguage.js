@@ -1,0 +1,22 @@
+// Spellings and words that Montenegrin lacks: its transcription would garble English, German or Italian.
+const FOREIGN_SPELLING_PATTERN =
+  /[wxy]|th|gh|ch|ck[se]?\b|ee|oo|ou|oa|ui|([b-df-hk-np-tz])\1|tion|ing\b/i;
+const FOREIGN_WORD_PATTERN =
+  /\b(the|of|and|on|to|old|over|point|ruins?|former|club|natural|magic|ancient|adventures?|big|far|central|public|private|paid|border|rebel|early|sub|frame|zipline|lake|forest|panoramic|amusement|divisional|church|alte?s?|di|del|via)\b/i;
+const ALBANIAN_PATTERN =
+  /[ëç]|xh|q(?!u)|\b(plazhi|kisha|kalaja|parku|liqeni|guri|shtoji)\b|\se\s/i;
+const MONTENEGRIN_LETTER_PATTERN = /[čćđšž]/i;
+
+export function isAlbanianText(text) {
+  return ALBANIAN_PATTERN.test(text);
+}
+
+export function isForeignText(text) {
+  const textWithoutNumerals = text.replace(/\b[IVX]+\b/g, '');
+  return (
+    FOREIGN_WORD_PATTERN.test(text) ||
+    (FOREIGN_SPELLING_PATTERN.test(textWithoutNumerals) &&
+      !MONTENEGRIN_LETTER_PATTERN.test(text) &&
+      !isAlbanianText(text))
+  );
+}
