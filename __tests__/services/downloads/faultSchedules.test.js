@@ -14,8 +14,8 @@ import {
 import {
   FALLIBLE_OPERATIONS,
   FAULT_ITEM_IDS,
-  runFaultSession,
-} from '../../support/downloads/runFaultSession';
+  runFaultyLaunch,
+} from '../../support/downloads/runFaultyLaunch';
 import {buildPlace} from '../../support/guideFactories';
 import {loadSqlJs} from '../../support/loadSqlJs';
 
@@ -33,7 +33,7 @@ const STEP_COUNT = 90;
 // Uniform, where fast-check would favour the ends of the range.
 const stepIndexArbitrary = fc.noBias(fc.nat(STEP_COUNT));
 
-const sessionArbitrary = fc.record({
+const launchArbitrary = fc.record({
   paddingBytes: fc.constant(PADDING_BYTES),
   killStepIndex: stepIndexArbitrary,
   isLastWriteTorn: fc.boolean(),
@@ -72,7 +72,7 @@ const sessionArbitrary = fc.record({
 
 const scheduleArbitrary = fc.record({
   isUpdate: fc.boolean(),
-  sessions: fc.array(sessionArbitrary, {minLength: 1, maxLength: 3}),
+  launches: fc.array(launchArbitrary, {minLength: 1, maxLength: 3}),
 });
 
 let sqlJs;
@@ -181,21 +181,21 @@ async function expectRecoveryOnline(app) {
   });
 }
 
-async function runSchedule({isUpdate, sessions}) {
+async function runSchedule({isUpdate, launches}) {
   const host = createFakeFileHost();
   const firstApp = await prepareDevice(host, isUpdate);
   const minimumVersions = {guide: Number(isUpdate), coast: Number(isUpdate)};
   const corruptPaths = new Set();
   let {deviceState} = firstApp;
 
-  for (const session of sessions) {
-    const outcome = await runFaultSession({host, sqlJs, deviceState}, session);
+  for (const launch of launches) {
+    const outcome = await runFaultyLaunch({host, sqlJs, deviceState}, launch);
     deviceState = outcome.deviceState;
     outcome.requests
       .filter(({fault}) => fault === 'corruptByte')
       .forEach(({path}) => corruptPaths.add(path));
 
-    // The checks run on a copy, so the next session still has to recover.
+    // The checks run on a copy, so the next launch still has to recover.
     host.fileRequests.length = 0;
     const app = await launchDownloadServices({
       host,

@@ -52,13 +52,13 @@ function injectFailures({fileSystem, zipArchive, storage, sqlite}, takeError) {
 
 /**
  * Launches the app on `deviceState`, requests the items, applies the faults of
- * `session` and kills the app. A step is one change to a file, a database or
+ * `launch` and kills the app. A step is one change to a file, a database or
  * AsyncStorage, so a kill also lands inside an unzip or a recursive delete.
  *
  * Resolves to the `deviceState` and the `items` at the kill, the file
  * `requests` before it, and the `commands` that the traveller gave.
  */
-export async function runFaultSession({host, sqlJs, deviceState}, session) {
+export async function runFaultyLaunch({host, sqlJs, deviceState}, launch) {
   const commands = [];
   const operationCounts = {};
   let app = null;
@@ -89,10 +89,10 @@ export async function runFaultSession({host, sqlJs, deviceState}, session) {
       standIns.netInfo.setNetworkType('none');
       setTimeout(() => standIns.netInfo.setNetworkType('wifi'), 1000);
     } else if (type === 'republish') {
-      host.publishItem(id, {paddingBytes: session.paddingBytes});
+      host.publishItem(id, {paddingBytes: launch.paddingBytes});
     } else if (type === 'republishAndPrune') {
       host.pruneItem(id);
-      host.publishItem(id, {paddingBytes: session.paddingBytes});
+      host.publishItem(id, {paddingBytes: launch.paddingBytes});
     } else {
       commands.push({type, id});
       app.downloads[type](id);
@@ -100,14 +100,14 @@ export async function runFaultSession({host, sqlJs, deviceState}, session) {
   }
 
   function handleStep(path) {
-    if (stepIndex === session.killStepIndex) {
+    if (stepIndex === launch.killStepIndex) {
       killApp();
       const bytes = outcome.deviceState.files.get(path);
-      if (bytes && session.isLastWriteTorn && !INSTALLED_PATH.test(path)) {
+      if (bytes && launch.isLastWriteTorn && !INSTALLED_PATH.test(path)) {
         outcome.deviceState.files.set(path, bytes.slice(0, -1));
       }
     }
-    session.events
+    launch.events
       .filter(event => event.stepIndex === stepIndex)
       .forEach(applyEvent);
     stepIndex += 1;
@@ -121,7 +121,7 @@ export async function runFaultSession({host, sqlJs, deviceState}, session) {
       return new Error('database or disk is full');
     }
     operationCounts[name] = (operationCounts[name] ?? 0) + 1;
-    const isFailing = session.failures.some(
+    const isFailing = launch.failures.some(
       failure =>
         failure.name === name && failure.callNumber === operationCounts[name],
     );
@@ -129,7 +129,7 @@ export async function runFaultSession({host, sqlJs, deviceState}, session) {
   }
 
   host.fileRequests.length = 0;
-  host.selectFault = () => session.responseFaults[host.fileRequests.length];
+  host.selectFault = () => launch.responseFaults[host.fileRequests.length];
   app = await launchDownloadServices({
     host,
     sqlJs,
