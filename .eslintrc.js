@@ -1,4 +1,4 @@
-const APP_FILES = ['index.js', 'App.js', 'src/**'];
+const APP_FILES = ['./index.js', './App.js', 'src/**'];
 
 // Each layer may import only the layers after it.
 const LAYERS = [
@@ -57,6 +57,7 @@ module.exports = {
   overrides: [
     {
       files: APP_FILES,
+      globals: {TextEncoder: 'readonly'},
       rules: {
         'no-restricted-globals': [
           'error',

@@ -43,8 +43,20 @@ export function createPersistence({storage, clock}) {
     return keys.filter(key => key.startsWith(keyPrefix));
   }
 
+  async function readEntries(keyPrefix) {
+    const keys = await listKeys(keyPrefix);
+    return keys.length > 0 ? storage.multiGet(keys) : [];
+  }
+
   return {
     listKeys,
+
+    /** Resolves to the UTF-8 size of the values whose key starts with `keyPrefix`. */
+    async getSizeBytes(keyPrefix) {
+      const entries = await readEntries(keyPrefix);
+      return new TextEncoder().encode(entries.map(([, text]) => text).join(''))
+        .length;
+    },
 
     /** Resolves to the value as parsed by the zod `schema`, or null. */
     async readValue(key, schema) {
@@ -53,8 +65,7 @@ export function createPersistence({storage, clock}) {
 
     /** Resolves to every readable value whose key starts with `keyPrefix`. */
     async readValues(keyPrefix, schema) {
-      const keys = await listKeys(keyPrefix);
-      const entries = keys.length > 0 ? await storage.multiGet(keys) : [];
+      const entries = await readEntries(keyPrefix);
       return entries
         .map(([key, text]) => parseEntry(key, text, schema))
         .filter(value => value !== null);

@@ -1,0 +1,26 @@
+import React from 'react';
+import {KeyboardAvoidingView, ScrollView, StyleSheet} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {ActionBar} from './ActionBar';
+import {Header, HeaderTitle} from './Header';
+import {PageContent} from './PageContent';
+
+/** A pushed screen: a header with Back, scrolling content and optional `actions` above the keyboard. */
+export function StackScreen({title, subtitle, actions, children}) {
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <Header>
+        <HeaderTitle title={title} subtitle={subtitle} hasBackButton />
+      </Header>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={!actions && {paddingBottom: insets.bottom}}>
+        <PageContent>{children}</PageContent>
+      </ScrollView>
+      {actions && <ActionBar actions={actions} />}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({screen: {flex: 1}});

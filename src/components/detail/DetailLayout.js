@@ -1,0 +1,158 @@
+import React, {useState} from 'react';
+import {Animated, useWindowDimensions, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {
+  CARD_GAP,
+  contentColumn,
+  GUTTER,
+  MIN_TOUCH_SIZE,
+} from '../../theme/metrics';
+import {createStylesHook} from '../../theme/useTheme';
+import {ActionBar} from '../common/ActionBar';
+import {AppText} from '../common/AppText';
+import {FocusedStatusBar} from '../common/FocusedStatusBar';
+import {Gradient} from '../common/Gradient';
+import {BackButton, PageEdge} from '../common/Header';
+import {PageContent} from '../common/PageContent';
+import {Touchable} from '../common/Touchable';
+import {ShadedCaption} from '../places/ShadedCaption';
+import {fixedColors} from '../../theme/colors';
+
+const PICTURE_HEIGHT_RATIO = 0.4;
+const TOP_BAR_HEIGHT = MIN_TOUCH_SIZE + 2 * CARD_GAP;
+const TOP_BAR_FADE_DISTANCE = 60;
+
+/** Holds Back and `action`. It gains a background and the title as the picture scrolls away. */
+function TopBar({title, action, opacity}) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      pointerEvents="box-none"
+      style={[styles.topBar, {paddingTop: insets.top}]}>
+      <Gradient
+        startColor={fixedColors.photoShade}
+        endColor={fixedColors.photoShade}
+        startOpacity={0.5}
+        endOpacity={0}
+        isVertical
+      />
+      <Animated.View
+        pointerEvents="none"
+        style={[styles.topBarBackground, {opacity}]}
+      />
+      <View pointerEvents="box-none" style={styles.topBarRow}>
+        <BackButton variant="onPhoto" />
+        <Animated.View
+          pointerEvents="none"
+          aria-hidden
+          style={[styles.topBarTitle, {opacity}]}>
+          <AppText
+            variant="sectionTitle"
+            color="onDark"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}>
+            {title}
+          </AppText>
+        </Animated.View>
+        {action}
+      </View>
+    </View>
+  );
+}
+
+/** The page of a place or an event: a picture with the title on it, blocks, and fixed `actions`. */
+export function DetailLayout({
+  picture,
+  pictureAction,
+  badges,
+  title,
+  subtitle,
+  topAction,
+  actions,
+  children,
+}) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const pictureHeight =
+    insets.top + useWindowDimensions().height * PICTURE_HEIGHT_RATIO;
+  const [scrollOffset] = useState(() => new Animated.Value(0));
+  const fadeEnd = pictureHeight - insets.top - TOP_BAR_HEIGHT - 30;
+  const topBarOpacity = scrollOffset.interpolate({
+    inputRange: [fadeEnd - TOP_BAR_FADE_DISTANCE, fadeEnd],
+    outputRange: [0, 1],
+    extrapolate: 'clamp',
+  });
+
+  return (
+    <View style={styles.screen}>
+      <FocusedStatusBar />
+      <TopBar title={title} action={topAction} opacity={topBarOpacity} />
+      <Animated.ScrollView
+        scrollEventThrottle={16}
+        onScroll={Animated.event(
+          [{nativeEvent: {contentOffset: {y: scrollOffset}}}],
+          {useNativeDriver: true},
+        )}
+        contentContainerStyle={!actions && {paddingBottom: insets.bottom}}>
+        <View
+          style={[
+            styles.hero,
+            {minHeight: pictureHeight, paddingTop: insets.top + TOP_BAR_HEIGHT},
+          ]}>
+          {pictureAction ? (
+            <Touchable {...pictureAction} style={styles.picture}>
+              {picture}
+            </Touchable>
+          ) : (
+            <View style={styles.picture}>{picture}</View>
+          )}
+          <ShadedCaption>
+            <View style={styles.caption}>
+              <View style={styles.badges}>{badges}</View>
+              <AppText role="heading" variant="pageTitle" color="onDark">
+                {title}
+              </AppText>
+              {Boolean(subtitle) && (
+                <AppText color="onDark">{subtitle}</AppText>
+              )}
+            </View>
+            <PageEdge />
+          </ShadedCaption>
+        </View>
+        <PageContent>{children}</PageContent>
+      </Animated.ScrollView>
+      {actions && <ActionBar actions={actions} />}
+    </View>
+  );
+}
+
+const fillParent = {position: 'absolute', top: 0, right: 0, bottom: 0, left: 0};
+
+const useStyles = createStylesHook(colors => ({
+  screen: {flex: 1},
+  hero: {justifyContent: 'flex-end'},
+  picture: {
+    ...fillParent,
+    overflow: 'hidden',
+    backgroundColor: colors.headerStart,
+  },
+  caption: {
+    ...contentColumn,
+    gap: 2,
+    paddingHorizontal: GUTTER,
+    paddingBottom: 14,
+  },
+  badges: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
+  topBar: {position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1},
+  topBarBackground: {...fillParent, backgroundColor: colors.headerStart},
+  topBarRow: {
+    ...contentColumn,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    height: TOP_BAR_HEIGHT,
+    paddingHorizontal: GUTTER,
+  },
+  topBarTitle: {flex: 1},
+}));

@@ -1,0 +1,5 @@
+import {useServiceState} from '../context/ServicesContext';
+
+export function useIsOnline() {
+  return useServiceState('connectivity', connectivity => connectivity.isOnline);
+}

@@ -1,0 +1,58 @@
+import {useRef, useState} from 'react';
+import {useWindowDimensions} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
+import {isInMontenegroBbox} from '../services/location/geometry';
+import {createRegion, getRegionZoom, MAX_ZOOM} from '../services/map/viewport';
+import {useOrigin} from './useOrigin';
+
+const COUNTRY_VIEW = {centre: {lat: 42.65, lon: 19.39}, zoom: 8};
+const STREET_ZOOM = 16;
+const ANIMATION_DURATION_MS = 350;
+
+/** The camera of the Map tab. It is kept in state because the map view is unmounted while out of focus. */
+export function useMapCamera({packs, target}) {
+  const mapRef = useRef(null);
+  const windowSize = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
+  const origin = useOrigin();
+  // Overview packs have no streets to zoom in on.
+  const closeZoom =
+    packs.length === 0
+      ? STREET_ZOOM
+      : Math.min(STREET_ZOOM, Math.max(...packs.map(pack => pack.maxZoom)) + 1);
+
+  const [region, setRegion] = useState(() =>
+    origin && isInMontenegroBbox(origin)
+      ? createRegion(origin, closeZoom, windowSize)
+      : createRegion(COUNTRY_VIEW.centre, COUNTRY_VIEW.zoom, windowSize),
+  );
+
+  // A new target is applied during rendering, so that the map view mounts on it.
+  const [shownTarget, setShownTarget] = useState();
+  if (target && target !== shownTarget) {
+    setShownTarget(target);
+    setRegion(createRegion(target, closeZoom, windowSize));
+  }
+
+  function moveCamera(point, zoom) {
+    const nextRegion = createRegion(
+      point,
+      Math.min(zoom, MAX_ZOOM),
+      windowSize,
+    );
+    mapRef.current?.animateToRegion(
+      nextRegion,
+      isMotionReduced ? 1 : ANIMATION_DURATION_MS,
+    );
+  }
+
+  return {
+    mapRef,
+    region,
+    setRegion,
+    zoom: getRegionZoom(region, windowSize.width),
+    closeZoom,
+    moveCamera,
+    showCountry: () => moveCamera(COUNTRY_VIEW.centre, COUNTRY_VIEW.zoom),
+  };
+}

@@ -1,0 +1,18 @@
+export const ROUTES = {
+  setup: 'Setup',
+  tabs: 'Tabs',
+  explore: 'Explore',
+  map: 'Map',
+  events: 'Events',
+  weather: 'Weather',
+  saved: 'Saved',
+  placeDetail: 'PlaceDetail',
+  eventDetail: 'EventDetail',
+  gallery: 'Gallery',
+  noteEditor: 'NoteEditor',
+  reviewForm: 'ReviewForm',
+  downloads: 'Downloads',
+  settings: 'Settings',
+  about: 'About',
+  help: 'Help',
+};

@@ -1,0 +1,85 @@
+// The icon, the name in `categoryGradients` and the scene of each subcategory.
+const APPEARANCES = {
+  old_town: {icon: 'home-group', gradient: 'church', scene: 'oldTown'},
+  town: {icon: 'home-city', gradient: 'church', scene: 'oldTown'},
+  fortress: {icon: 'castle', gradient: 'fortress', scene: 'fortress'},
+  palace: {icon: 'crown', gradient: 'museum', scene: 'museum'},
+  monastery: {icon: 'church', gradient: 'church', scene: 'monastery'},
+  church: {icon: 'church', gradient: 'church', scene: 'monastery'},
+  mosque: {icon: 'mosque', gradient: 'church', scene: 'mosque'},
+  museum: {icon: 'bank', gradient: 'museum', scene: 'museum'},
+  monument: {icon: 'pillar', gradient: 'fortress', scene: 'museum'},
+  archaeological_site: {
+    icon: 'pillar',
+    gradient: 'fortress',
+    scene: 'fortress',
+  },
+  bridge: {icon: 'bridge', gradient: 'fortress', scene: 'canyon'},
+  landmark: {icon: 'star-four-points', gradient: 'museum', scene: 'oldTown'},
+  viewpoint: {icon: 'binoculars', gradient: 'nature', scene: 'peak'},
+  beach: {icon: 'beach', gradient: 'beach', scene: 'beach'},
+  island: {icon: 'island', gradient: 'beach', scene: 'bay'},
+  bay: {icon: 'waves', gradient: 'beach', scene: 'bay'},
+  lake: {icon: 'waves', gradient: 'beach', scene: 'lake'},
+  river: {icon: 'waves', gradient: 'beach', scene: 'canyon'},
+  waterfall: {icon: 'waterfall', gradient: 'beach', scene: 'canyon'},
+  spring: {icon: 'water', gradient: 'beach', scene: 'lake'},
+  canyon: {icon: 'image-filter-hdr', gradient: 'nature', scene: 'canyon'},
+  valley: {icon: 'image-filter-hdr', gradient: 'nature', scene: 'peak'},
+  cave: {icon: 'tunnel', gradient: 'fortress', scene: 'cave'},
+  peak: {icon: 'image-filter-hdr', gradient: 'nature', scene: 'peak'},
+  national_park: {icon: 'pine-tree', gradient: 'nature', scene: 'lake'},
+  nature_reserve: {icon: 'pine-tree', gradient: 'nature', scene: 'lake'},
+  park: {icon: 'pine-tree', gradient: 'nature', scene: 'lake'},
+  marina: {icon: 'sail-boat', gradient: 'beach', scene: 'bay'},
+  scenic_route: {icon: 'road-variant', gradient: 'nature', scene: 'peak'},
+  winery: {icon: 'fruit-grapes', gradient: 'museum', scene: 'table'},
+  ski_resort: {icon: 'ski', gradient: 'nature', scene: 'peak'},
+  cable_car: {icon: 'gondola', gradient: 'nature', scene: 'peak'},
+  restaurant: {
+    icon: 'silverware-fork-knife',
+    gradient: 'restaurant',
+    scene: 'table',
+  },
+  cafe: {icon: 'coffee', gradient: 'cafe', scene: 'table'},
+  bar: {icon: 'glass-cocktail', gradient: 'museum', scene: 'table'},
+  fast_food: {icon: 'hamburger', gradient: 'restaurant', scene: 'table'},
+  bakery: {icon: 'food-croissant', gradient: 'cafe', scene: 'table'},
+  ice_cream: {icon: 'ice-cream', gradient: 'cafe', scene: 'table'},
+  atm: {icon: 'cash-multiple', gradient: 'money'},
+  bank: {icon: 'bank', gradient: 'money'},
+  exchange_office: {icon: 'swap-horizontal-bold', gradient: 'money'},
+  payment_terminal: {icon: 'credit-card', gradient: 'money'},
+  pharmacy: {icon: 'pill', gradient: 'health'},
+  hotspot: {icon: 'wifi', gradient: 'beach'},
+  library: {icon: 'wifi', gradient: 'beach'},
+  hospital: {icon: 'hospital-box', gradient: 'restaurant'},
+  clinic: {icon: 'stethoscope', gradient: 'health'},
+  dentist: {icon: 'tooth', gradient: 'health'},
+  police: {icon: 'police-badge', gradient: 'money'},
+  fuel: {icon: 'gas-station', gradient: 'services'},
+  supermarket: {icon: 'cart', gradient: 'services'},
+  market: {icon: 'cart', gradient: 'services'},
+  bus_station: {icon: 'bus', gradient: 'services'},
+  train_station: {icon: 'train', gradient: 'services'},
+  airport: {icon: 'airplane', gradient: 'services'},
+  ferry: {icon: 'ferry', gradient: 'services'},
+  taxi: {icon: 'taxi', gradient: 'services'},
+  car_rental: {icon: 'car-key', gradient: 'services'},
+  parking: {icon: 'parking', gradient: 'services'},
+  toilets: {icon: 'human-male-female', gradient: 'services'},
+  tourist_office: {icon: 'information', gradient: 'services'},
+  post: {icon: 'email', gradient: 'services'},
+  settlement: {icon: 'home-group', gradient: 'services', scene: 'peak'},
+};
+
+// For a subcategory that a newer guide has and this version of the app does not know.
+const DEFAULT_APPEARANCE = {icon: 'map-marker', gradient: 'services'};
+
+export function getPlaceAppearance(subcategory) {
+  return APPEARANCES[subcategory] ?? DEFAULT_APPEARANCE;
+}
+
+export function listPlaceAppearances() {
+  return [...Object.values(APPEARANCES), DEFAULT_APPEARANCE];
+}
