@@ -2,7 +2,11 @@ import OpeningHours from 'opening_hours';
 
 // The library has no holidays for Montenegro and rejects `PH` there. Any country
 // that has some passes the syntax check; its holidays are never evaluated.
-const SYNTAX_CHECK_LOCATION = {address: {country_code: 'at'}};
+const SYNTAX_CHECK_LOCATION = {
+  lat: '0',
+  lon: '0',
+  address: {country_code: 'at'},
+};
 const MAX_TEXT_LENGTH = 1000;
 
 const WEEKDAY = '(?:Mo|Tu|We|Th|Fr|Sa|Su)';
@@ -39,11 +43,7 @@ function normalizeHours(hoursText) {
     .replace(/"[^"]*"/g, '"comment"')
     .replace(/^[\s;]+/, '');
   try {
-    const hours = new OpeningHours(text, {
-      ...SYNTAX_CHECK_LOCATION,
-      lat: '0',
-      lon: '0',
-    });
+    const hours = new OpeningHours(text, SYNTAX_CHECK_LOCATION);
     return hours
       .prettifyValue({conf: {rule_sep_string: '\n'}})
       .replace(MISSING_SEPARATOR_PATTERN, ';\n');
@@ -104,7 +104,12 @@ function parseRule(line, previousLine) {
   const {groups} = line.match(RULE_PATTERN);
   const {selector} = groups;
   const selectors = splitHolidaySelector(selector);
+  const timeSpans = parseTimeSpans(groups.times);
+  // `07:00-07:00` alone is 24 hours; beside another span it is a typing error.
+  const hasMistypedSpan =
+    timeSpans.length > 1 && timeSpans.some(span => span.start === span.end);
   if (
+    hasMistypedSpan ||
     UNSUPPORTED_SELECTOR_PATTERN.test(selector) ||
     /^,|,$|PH/.test(selectors.holidaySelector ?? '')
   ) {
@@ -114,7 +119,7 @@ function parseRule(line, previousLine) {
     selector,
     ...selectors,
     specificity: getSpecificity(selector),
-    timeSpans: parseTimeSpans(groups.times),
+    timeSpans,
     state: getRuleState(groups),
     isAdditional: previousLine.endsWith(','),
     isFallback: Boolean(groups.fallback),

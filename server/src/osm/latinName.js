@@ -16,12 +16,16 @@ export function hasCyrillic(text) {
 }
 
 export function transliterateToLatin(text) {
-  return text.replace(/\p{Script=Cyrillic}/gu, letter => {
-    const lowerCaseLetter = letter.toLowerCase();
-    const latin = LATIN_BY_CYRILLIC[lowerCaseLetter] ?? letter;
-    return letter === lowerCaseLetter
-      ? latin
-      : latin.charAt(0).toUpperCase() + latin.slice(1);
+  return text.replace(/\p{Script=Cyrillic}+/gu, word => {
+    const latin = [...word.toLowerCase()]
+      .map(letter => LATIN_BY_CYRILLIC[letter] ?? letter)
+      .join('');
+    if (word.length > 1 && word === word.toUpperCase()) {
+      return latin.toUpperCase();
+    }
+    return /^\p{Lu}/u.test(word)
+      ? latin.charAt(0).toUpperCase() + latin.slice(1)
+      : latin;
   });
 }
 

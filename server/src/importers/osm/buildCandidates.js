@@ -5,6 +5,7 @@ import {isClutter} from './isClutter.js';
 import {buildNames} from './names/buildNames.js';
 import {foldText} from './names/cleanName.js';
 import {getNameKey} from './names/getNameKey.js';
+import {splitGenericTerm} from './names/splitGenericTerm.js';
 
 // A candidate is one OSM object, or one editorial sight, before twins are merged.
 
@@ -25,6 +26,9 @@ function buildCandidate(feature, subcategory) {
     names,
     foldedNames: ownNames.map(foldText),
     nameKeys: ownNames.map(name => getNameKey(name, subcategory)),
+    // A mere attraction may be a second copy of any sight, unless its name says what it is.
+    isKindVague:
+      subcategory === 'landmark' && !splitGenericTerm(names.local).term,
     wikidata: feature.tags.wikidata,
     extentMeters: getExtentMeters(feature.geometry),
   };
@@ -77,7 +81,8 @@ export function buildEditorialCandidate(sight, wikidataById) {
     ...sight,
     category: 'sight',
     isEditorial: true,
-    foldedNames: [...names, ...sight.aliases].map(foldText),
+    // Aliases also name what lies beside a sight, so they match only a place of its own kind.
+    foldedNames: names.map(foldText),
     nameKeys: [...names, ...sight.aliases].map(name =>
       getNameKey(name, sight.subcategory),
     ),

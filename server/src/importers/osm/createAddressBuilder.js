@@ -101,7 +101,9 @@ export function createAddressBuilder({streets, localities}) {
       locality &&
       getDistanceMeters(place, locality) <=
         Math.min(MAX_LOCALITY_DISTANCE_METERS, townDistance / 2);
-    return isNear ? locality.names.local : null;
+    return isNear && locality.names.local !== town.name
+      ? locality.names.local
+      : null;
   }
 
   return function buildAddress(place, tags, town) {

@@ -17,23 +17,25 @@ const RADIUS_METERS_BY_SUBCATEGORY = {
   bay: 5000, canyon: 10000, valley: 5000, national_park: 20000, nature_reserve: 10000,
   cable_car: 4000, ski_resort: 1500,
 };
-const UNNAMED_RADIUS_METERS = 15;
+const DEFAULT_UNNAMED_RADIUS_METERS = 15;
+const UNNAMED_RADIUS_METERS_BY_SUBCATEGORY = {
+  supermarket: 25,
+  toilets: 30,
+  fuel: 40,
+  post: 50,
+  parking: 60,
+};
 const HOSTED_ATM_RADIUS_METERS = 30;
 const WIKIDATA_SEARCH_RADIUS_METERS = 5000;
 
 // Subcategories that mappers interchange for one object.
 const SUBCATEGORY_GROUPS = [
-  ['restaurant', 'cafe', 'bar', 'fast_food', 'bakery', 'ice_cream'],
+  ['restaurant', 'cafe', 'bar', 'fast_food'],
+  ['cafe', 'fast_food', 'bakery', 'ice_cream'],
   ['hospital', 'clinic'],
   ['church', 'monastery', 'archaeological_site'],
-  [
-    'fortress',
-    'palace',
-    'museum',
-    'monument',
-    'archaeological_site',
-    'old_town',
-  ],
+  ['fortress', 'palace', 'monument', 'archaeological_site', 'old_town'],
+  ['museum', 'palace', 'monument'],
   ['national_park', 'nature_reserve'],
   ['canyon', 'valley'],
   ['settlement', 'town'],
@@ -48,7 +50,7 @@ function isSameKind(first, second) {
   return (
     first.subcategory === second.subcategory ||
     (first.category === second.category &&
-      subcategories.includes('landmark')) ||
+      (first.isKindVague || second.isKindVague)) ||
     SUBCATEGORY_GROUPS.some(group =>
       subcategories.every(subcategory => group.includes(subcategory)),
     )
@@ -115,7 +117,8 @@ function isTwin(anchor, candidate) {
     return distance <= HOSTED_ATM_RADIUS_METERS;
   }
   const radius = isUnnamed
-    ? UNNAMED_RADIUS_METERS
+    ? (UNNAMED_RADIUS_METERS_BY_SUBCATEGORY[anchor.subcategory] ??
+      DEFAULT_UNNAMED_RADIUS_METERS)
     : Math.max(getRadiusMeters(anchor), getRadiusMeters(candidate));
   return (
     distance <= radius ||

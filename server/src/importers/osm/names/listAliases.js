@@ -10,8 +10,8 @@ const ALIAS_KEYS = [
 const MAX_ALIAS_COUNT = 6;
 
 /**
- * The other names in `tagSets`, for search. A name that differs from one of
- * `names` only in case, diacritics or punctuation adds nothing and is left out.
+ * The other names in `tagSets`, for search. One that `names` already contain,
+ * apart from case, diacritics and punctuation, adds nothing and is left out.
  */
 export function listAliases(tagSets, names) {
   const foldedNames = new Set([names.ru, names.en, names.local].map(foldText));
@@ -24,7 +24,10 @@ export function listAliases(tagSets, names) {
       const isScriptVariant =
         key === 'name:sr' &&
         foldedNames.has(foldText(transliterateToLatin(alias)));
-      if (!foldedNames.has(foldedAlias) && !isScriptVariant) {
+      const isContained = [...foldedNames].some(name =>
+        ` ${name} `.includes(` ${foldedAlias} `),
+      );
+      if (!isContained && !isScriptVariant) {
         foldedNames.add(foldedAlias);
         aliases.push(alias);
       }
