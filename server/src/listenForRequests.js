@@ -23,10 +23,29 @@ function createMessageClasses(app) {
   return {IncomingMessage: AppRequest, ServerResponse: AppResponse};
 }
 
-async function closeServer(server) {
+function trackSockets(server) {
+  const sockets = new Set();
+  server.on('connection', socket => {
+    sockets.add(socket);
+    socket.on('close', () => sockets.delete(socket));
+  });
+  return sockets;
+}
+
+function closeIdleConnections(server, sockets) {
+  server.closeIdleConnections();
+  // Node does not count a connection as idle before its first request.
+  for (const socket of sockets) {
+    if (socket.bytesRead === 0) {
+      socket.destroy();
+    }
+  }
+}
+
+async function closeServer(server, sockets) {
   // A keep-alive connection that is busy now stays open after its response.
   const idleTimer = setInterval(
-    () => server.closeIdleConnections(),
+    () => closeIdleConnections(server, sockets),
     IDLE_CHECK_INTERVAL_MS,
   );
   const deadlineTimer = setTimeout(
@@ -52,6 +71,7 @@ export async function listenForRequests(app, {host, port}) {
     app,
   );
   server.setTimeout(SOCKET_IDLE_TIMEOUT_MS);
+  const sockets = trackSockets(server);
   try {
     await once(server.listen(port, host), 'listening');
   } catch (error) {
@@ -65,6 +85,6 @@ export async function listenForRequests(app, {host, port}) {
   return {
     port: boundPort,
     url: `http://${isIPv6(host) ? `[${host}]` : host}:${boundPort}`,
-    close: () => closeServer(server),
+    close: () => closeServer(server, sockets),
   };
 }

@@ -62,7 +62,7 @@ export function createArtifactRouter({pool, config}) {
       if (error?.status === 404) {
         // The original message contains the absolute path.
         next(new HttpError(404, `No file has fileName=${fileName}`));
-      } else if (error && !response.destroyed) {
+      } else if (error && !request.socket.destroyed) {
         next(error);
       }
     });

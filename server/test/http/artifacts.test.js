@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {createHash} from 'node:crypto';
 import {test} from 'node:test';
+import {setTimeout as delay} from 'node:timers/promises';
 import {publishTestArtifacts} from '../support/publishTestArtifacts.js';
 import {startTestApi} from '../support/startTestApi.js';
 
@@ -109,3 +110,19 @@ test('the manifest shows a publication on the next request', async t => {
   const {body} = await server.api.get('/manifest').expect(200);
   assert.equal(body.bundle.version, 2);
 });
+
+test(
+  'a cancelled download is not logged as a failure',
+  {timeout: 60_000},
+  async t => {
+    const server = await startTestApi(t);
+    // Larger than the socket buffers, so the response is unfinished when cancelled.
+    await publishTestArtifacts(server, {guide: Buffer.alloc(32_000_000)});
+    const {body} = await server.api.get('/manifest');
+    await (await fetch(server.url + body.bundle.url)).body.cancel();
+    while (!server.logLines.join('').includes('Request aborted')) {
+      await delay(10, null, {signal: t.signal});
+    }
+    assert.doesNotMatch(server.logLines.join(''), /Request failed/);
+  },
+);
