@@ -110,6 +110,10 @@ const REFUSED_FORMS = {
     `name,t_max${'\na,1'.repeat(50_000)}`,
     /more than 50000 rows/,
   ],
+  'a line of more than 20,000 characters': [
+    `name,t_max\n${','.repeat(20_001)}`,
+    /^Line 2 has more than 20000 characters/,
+  ],
   'more than 10 MB': [Buffer.alloc(10_000_001), /the limit is 10000000/],
 };
 for (const [formName, [content, message]] of Object.entries(REFUSED_FORMS)) {

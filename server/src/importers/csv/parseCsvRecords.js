@@ -4,6 +4,7 @@ import {sanitizeText} from '../../sanitizeText.js';
 import {RowError} from './csvProblems.js';
 
 const MAX_ROW_COUNT = 50_000;
+const MAX_LINE_LENGTH = 20_000;
 const MAX_HEADER_ROW_NUMBER = 20;
 const DELIMITERS = [',', ';', '\t'];
 // UTF-8 decoding yields U+FFFD for an invalid byte, and NUL for UTF-16 text.
@@ -47,6 +48,17 @@ function findHeader(text, columnNames) {
       candidate.matchCount > best.matchCount ? candidate : best,
     {delimiter: DELIMITERS[0], headerIndex: -1, matchCount: 0},
   );
+}
+
+function assertShortLines(text) {
+  const lineIndex = text
+    .split(/\r\n?|\n/)
+    .findIndex(line => line.length > MAX_LINE_LENGTH);
+  if (lineIndex !== -1) {
+    throw new InputError(
+      `Line ${lineIndex + 1} has more than ${MAX_LINE_LENGTH} characters`,
+    );
+  }
 }
 
 function assertDecoded(text, delimiter) {
@@ -97,6 +109,7 @@ function parseStrictly(text, delimiter) {
  * @returns {{titleRecords: object[], headerRecord: object, dataRecords: object[]}}
  */
 export function parseCsvRecords(text, columnNames) {
+  assertShortLines(text);
   const {delimiter, headerIndex} = findHeader(text, columnNames);
   assertDecoded(text, delimiter);
   const records = parseStrictly(text, delimiter).map((cells, index) => ({
