@@ -73,7 +73,7 @@ it.each([
   ],
   [
     'incomplete',
-    () => alterDatabase("DELETE FROM pages WHERE collection = 'places'"),
+    () => alterDatabase("DELETE FROM pages WHERE collection = 'summaries'"),
   ],
   [
     'older',

@@ -4,7 +4,7 @@ import {TOWN_RADIUS_KM} from '../search/scoreByName';
 import {EMPTY_FILTERS, isInChip} from './chips';
 
 const CENTIMETRES_PER_KM = 100000;
-const MAX_SCORE = 0xffff;
+const MAX_SCORE = 255;
 const MAX_RATING = 10;
 
 /**
@@ -30,26 +30,23 @@ function passesFilters(place, {subcategories, priceLevels, minRating}) {
   );
 }
 
+/** Equal matches go by distance from the traveller, or from the town asked for when that is elsewhere. */
+function getSearchCentre(town, origin) {
+  const isTownElsewhere =
+    town !== null &&
+    (origin === null || getDistanceKm(origin, town) > TOWN_RADIUS_KM);
+  return isTownElsewhere ? town : origin;
+}
+
 /** Returns `listPlaces` for one installed guide. `nameOrders` holds place indexes by language. */
 export function createPlaceLister({places, nameOrders, holidayDates}) {
-  // Chips, filters and keystrokes all start from the order by distance.
-  let cachedOrder = {origin: null, placeIndexes: []};
+  // Chips, filters and keystrokes all reuse the order by distance.
+  let cachedOrder = {lat: null, lon: null, placeIndexes: []};
 
   function sortByDistance(placeIndexes, point) {
     return sortByKey(placeIndexes, placeIndex =>
       Math.round(getDistanceKm(point, places[placeIndex]) * CENTIMETRES_PER_KM),
     );
-  }
-
-  function getDistanceOrder({lat, lon}) {
-    if (cachedOrder.origin?.lat !== lat || cachedOrder.origin.lon !== lon) {
-      const origin = {lat, lon};
-      cachedOrder = {
-        origin,
-        placeIndexes: sortByDistance(nameOrders.en, origin),
-      };
-    }
-    return cachedOrder.placeIndexes;
   }
 
   function sortByRating(placeIndexes) {
@@ -59,15 +56,47 @@ export function createPlaceLister({places, nameOrders, holidayDates}) {
     ).concat(placeIndexes.filter(placeIndex => !isRated(placeIndex)));
   }
 
-  /** Equal scores go by distance: from the traveller, or from the town asked for when that is elsewhere. */
-  function sortByRelevance(placeIndexes, {scores, anchor}, origin) {
-    const isAnchorElsewhere =
-      anchor !== null &&
-      (origin === null || getDistanceKm(origin, anchor) > TOWN_RADIUS_KM);
-    return sortByKey(
-      isAnchorElsewhere ? sortByDistance(placeIndexes, anchor) : placeIndexes,
-      placeIndex => MAX_SCORE - scores[placeIndex],
-    );
+  /** `isSelected` holds 1 at the index of each place that passes the search, chip and filters. */
+  function selectPlaces({matches, chipId, filters, localTime}) {
+    const isSelected = new Uint8Array(places.length);
+    let unknownHoursCount = 0;
+    for (let placeIndex = 0; placeIndex < places.length; placeIndex++) {
+      const place = places[placeIndex];
+      if (
+        (matches === null || matches.scores[placeIndex] > 0) &&
+        isInChip(place, chipId) &&
+        passesFilters(place, filters)
+      ) {
+        const state = filters.isOpenNow
+          ? getOpeningStatus(place.openingSchedule, localTime, holidayDates)
+              .state
+          : 'open';
+        isSelected[placeIndex] = state === 'open' ? 1 : 0;
+        unknownHoursCount += state === 'unknown' ? 1 : 0;
+      }
+    }
+    return {isSelected, unknownHoursCount};
+  }
+
+  /** The selected indexes by distance from `point`, or by name when it is null. */
+  function listInOrder(isSelected, {point, language, isSearch}) {
+    const keepSelected = placeIndexes =>
+      placeIndexes.filter(placeIndex => isSelected[placeIndex] === 1);
+    if (point === null) {
+      return keepSelected(nameOrders[language]);
+    }
+    const {lat, lon} = point;
+    if (cachedOrder.lat !== lat || cachedOrder.lon !== lon) {
+      if (isSearch) {
+        return sortByDistance(keepSelected(nameOrders.en), point);
+      }
+      cachedOrder = {
+        lat,
+        lon,
+        placeIndexes: sortByDistance(nameOrders.en, point),
+      };
+    }
+    return keepSelected(cachedOrder.placeIndexes);
   }
 
   return function listPlaces({
@@ -79,37 +108,28 @@ export function createPlaceLister({places, nameOrders, holidayDates}) {
     language,
     localTime,
   }) {
-    let placeIndexes =
-      sort === 'name' || origin === null
-        ? nameOrders[language]
-        : getDistanceOrder(origin);
-    if (matches !== null) {
-      const {scores} = matches;
-      placeIndexes = placeIndexes.filter(placeIndex => scores[placeIndex] > 0);
-    }
-    placeIndexes = placeIndexes.filter(
-      placeIndex =>
-        isInChip(places[placeIndex], chipId) &&
-        passesFilters(places[placeIndex], filters),
-    );
-
-    let unknownHoursCount = 0;
-    if (filters.isOpenNow) {
-      placeIndexes = placeIndexes.filter(placeIndex => {
-        const {state} = getOpeningStatus(
-          places[placeIndex].openingSchedule,
-          localTime,
-          holidayDates,
-        );
-        unknownHoursCount += state === 'unknown' ? 1 : 0;
-        return state === 'open';
-      });
-    }
-
+    const {isSelected, unknownHoursCount} = selectPlaces({
+      matches,
+      chipId,
+      filters,
+      localTime,
+    });
+    const isByRelevance = sort === 'relevance' && matches !== null;
+    const point = isByRelevance
+      ? getSearchCentre(matches.town, origin)
+      : origin;
+    let placeIndexes = listInOrder(isSelected, {
+      point: sort === 'name' ? null : point,
+      language,
+      isSearch: matches !== null,
+    });
     if (sort === 'rating') {
       placeIndexes = sortByRating(placeIndexes);
-    } else if (sort === 'relevance' && matches !== null) {
-      placeIndexes = sortByRelevance(placeIndexes, matches, origin);
+    } else if (isByRelevance) {
+      placeIndexes = sortByKey(
+        placeIndexes,
+        placeIndex => MAX_SCORE - matches.scores[placeIndex],
+      );
     }
     return {
       places: placeIndexes.map(placeIndex => places[placeIndex]),

@@ -1,5 +1,7 @@
 import {DATABASE_SCHEMA_VERSION} from './databaseSchema';
+import {decodeSummary} from './placeSummaries';
 
+// Under SQLite's 999 parameters.
 const MAX_TOKENS_PER_QUERY = 900;
 // The character after "z": tokens consist of digits and a–z.
 const TOKEN_UPPER_BOUND = '{';
@@ -26,9 +28,12 @@ export async function readCollections(database) {
         .filter(page => page.collection === collection)
         .map(page => JSON.parse(page.records_json)),
     );
+  const openingSchedules = readCollection('openingSchedules');
 
   return {
-    places: readCollection('places'),
+    places: readCollection('summaries').map(values =>
+      decodeSummary(values, openingSchedules),
+    ),
     towns: readCollection('towns'),
     events: readCollection('events'),
     climateNormals: readCollection('climateNormals'),

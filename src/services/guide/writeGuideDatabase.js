@@ -7,6 +7,7 @@ import {
 } from './databaseSchema';
 import {getNameSortKey} from './getNameSortKey';
 import {parseRecords} from './guideSchemas';
+import {encodeSummary} from './placeSummaries';
 
 // A batch has at most five columns, which keeps it under SQLite's 999 parameters.
 // The JavaScript thread is free while each batch is being written.
@@ -18,27 +19,6 @@ const IN_MEMORY_COLLECTIONS = [
   'climateNormals',
   'practicalFacts',
 ];
-
-function toSummary(place, photos) {
-  return {
-    id: place.id,
-    category: place.category,
-    subcategory: place.subcategory,
-    nameRu: place.nameRu,
-    nameEn: place.nameEn,
-    lat: place.lat,
-    lon: place.lon,
-    townId: place.townId,
-    openingSchedule: place.openingSchedule,
-    hasWifi: place.hasWifi,
-    isFeatured: place.isFeatured,
-    prominence: place.prominence,
-    priceLevel: place.priceLevel,
-    rating: place.rating,
-    ratingCount: place.ratingCount,
-    thumbnailPath: photos[0]?.thumbnailPath ?? null,
-  };
-}
 
 async function forEachBatch(items, processBatch) {
   for (let start = 0; start < items.length; start += BATCH_SIZE) {
@@ -71,10 +51,22 @@ async function writePlaces(database, guide, indexBuilder) {
   const photosByPath = new Map(
     parseRecords('photos', guide.photos, 0).map(photo => [photo.path, photo]),
   );
-  const listPhotos = place =>
-    place.photoPaths.flatMap(path => photosByPath.get(path) ?? []);
+  const addPhotos = place => ({
+    ...place,
+    photos: place.photoPaths.flatMap(path => photosByPath.get(path) ?? []),
+  });
+  const indexesByScheduleJson = new Map();
 
-  await forEachRecordBatch(guide, 'places', async (places, start) => {
+  function getScheduleIndex({openingSchedule}) {
+    const scheduleJson = JSON.stringify(openingSchedule);
+    if (!indexesByScheduleJson.has(scheduleJson)) {
+      indexesByScheduleJson.set(scheduleJson, indexesByScheduleJson.size);
+    }
+    return indexesByScheduleJson.get(scheduleJson);
+  }
+
+  await forEachRecordBatch(guide, 'places', async (records, start) => {
+    const places = records.map(addPhotos);
     await insertRows(
       database,
       'places',
@@ -83,7 +75,7 @@ async function writePlaces(database, guide, indexBuilder) {
         place.id,
         getNameSortKey(place.nameRu, 'ru'),
         getNameSortKey(place.nameEn, 'en'),
-        JSON.stringify({...place, photos: listPhotos(place)}),
+        JSON.stringify(place),
       ]),
     );
     places.forEach((place, offset) =>
@@ -91,10 +83,17 @@ async function writePlaces(database, guide, indexBuilder) {
     );
     await insertPage(
       database,
-      'places',
-      places.map(place => toSummary(place, listPhotos(place))),
+      'summaries',
+      places.map(place => encodeSummary(place, getScheduleIndex(place))),
     );
   });
+  await forEachBatch([...indexesByScheduleJson.keys()], scheduleJsons =>
+    insertPage(
+      database,
+      'openingSchedules',
+      scheduleJsons.map(json => JSON.parse(json)),
+    ),
+  );
 }
 
 async function writeNameOrder(database, collection, sortColumn) {

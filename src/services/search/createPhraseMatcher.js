@@ -23,11 +23,15 @@ export function createPhraseMatcher(entries) {
     ),
   );
 
-  /** Assigns a different word to each key of a phrase; null when a key has none. */
-  function matchPhrase(keys, words, qualitiesOfWords) {
-    const wordIndexes = [];
-    let quality = MATCH_QUALITY.EXACT;
-    for (const key of keys) {
+  /**
+   * Assigns a different word to each of a phrase's other keys, given that
+   * `firstKey` is the word at `firstIndex`. Returns the worst quality among
+   * them, or null when a key has no word.
+   */
+  function matchPhrase(keys, firstKey, firstIndex, words, qualitiesOfWords) {
+    const wordIndexes = [firstIndex];
+    let quality = qualitiesOfWords[firstIndex].get(firstKey);
+    for (const key of keys.filter(otherKey => otherKey !== firstKey)) {
       const wordIndex = qualitiesOfWords.findIndex(
         (qualities, index) =>
           qualities.has(key) && !wordIndexes.includes(index),
@@ -40,23 +44,23 @@ export function createPhraseMatcher(entries) {
     }
     const isSelective =
       quality === MATCH_QUALITY.EXACT ||
-      wordIndexes.some(index => words[index].letterCount >= MIN_PREFIX_LENGTH);
-    return isSelective ? {wordIndexes, quality} : null;
+      wordIndexes.some(index => words[index].key.length >= MIN_PREFIX_LENGTH);
+    return isSelective ? quality : null;
   }
 
   return {
     /** A map from each vocabulary key that `word` may stand for to its quality. */
     matchWord(word) {
       const qualities = findTypos(typoDictionary, word);
+      // Kinds and towns are usually typed inflected, so that is nearly exact.
+      word.inflections
+        .filter(key => phrasesByKey.has(key))
+        .forEach(key => qualities.set(key, MATCH_QUALITY.SYNONYM));
       phrasesByKey.forEach((_, key) => {
         if (key.startsWith(word.key)) {
           qualities.set(key, MATCH_QUALITY.PREFIX);
         }
       });
-      // Kinds and towns are usually typed inflected, so that is nearly exact.
-      word.inflections
-        .filter(key => phrasesByKey.has(key))
-        .forEach(key => qualities.set(key, MATCH_QUALITY.SYNONYM));
       if (phrasesByKey.has(word.key)) {
         qualities.set(word.key, MATCH_QUALITY.EXACT);
       }
@@ -68,35 +72,36 @@ export function createPhraseMatcher(entries) {
      * phrases that it is part of, or null. `qualitiesOfWords` is from `matchWord`.
      */
     matchPhrases(words, qualitiesOfWords) {
-      const phraseMatches = words.map(() => null);
       const getRank = match => match.quality * match.wordCount;
 
-      function addMatch(wordIndex, match) {
-        const bestMatch = phraseMatches[wordIndex];
-        if (bestMatch === null || getRank(match) > getRank(bestMatch)) {
-          phraseMatches[wordIndex] = match;
-        } else if (getRank(match) === getRank(bestMatch)) {
-          bestMatch.entries = [
-            ...new Set([...bestMatch.entries, ...match.entries]),
-          ];
-        }
-      }
-
-      qualitiesOfWords.forEach(qualities =>
-        qualities.forEach((_, key) =>
-          phrasesByKey.get(key).forEach(({entry, keys}) => {
-            const match = matchPhrase(keys, words, qualitiesOfWords);
-            match?.wordIndexes.forEach(wordIndex =>
-              addMatch(wordIndex, {
-                entries: [entry],
-                quality: match.quality,
-                wordCount: keys.length,
-              }),
-            );
-          }),
-        ),
-      );
-      return phraseMatches;
+      return qualitiesOfWords.map((qualities, wordIndex) => {
+        const matches = [...qualities.keys()]
+          .flatMap(key =>
+            phrasesByKey.get(key).map(({entry, keys}) => ({
+              entry,
+              quality: matchPhrase(
+                keys,
+                key,
+                wordIndex,
+                words,
+                qualitiesOfWords,
+              ),
+              wordCount: keys.length,
+            })),
+          )
+          .filter(match => match.quality !== null);
+        const bestRank = Math.max(...matches.map(getRank));
+        const bestMatches = matches.filter(
+          match => getRank(match) === bestRank,
+        );
+        return matches.length === 0
+          ? null
+          : {
+              entries: [...new Set(bestMatches.map(match => match.entry))],
+              quality: bestMatches[0].quality,
+              wordCount: bestMatches[0].wordCount,
+            };
+      });
     },
   };
 }

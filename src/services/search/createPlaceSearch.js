@@ -1,19 +1,48 @@
-import {createPhraseMatcher} from './createPhraseMatcher';
-import {DISTINCTIVE_WORDS_SHARE} from './createSearchIndexBuilder';
-import {matchNames} from './matchNames';
-import {parseQuery} from './parseQuery';
-import {KIND_SCORE, scoreByKind} from './scoreByKind';
-import {scoreByName} from './scoreByName';
-import {KINDS, parsePhrases} from './vocabulary/vocabulary';
+import {createWordLookup} from './createWordLookup';
+import {isTypoQuality} from './matchQuality';
+import {listRespacedQueries, parseQuery} from './parseQuery';
+import {groupPlacesByKind} from './scoreByKind';
+import {scoreWords} from './scoreWords';
 
-// Added to every score, so that 0 can mean "not matched".
-const SCORE_OFFSET = 1000;
-// Ignoring a word costs more when that word is in some place's name.
-const IGNORED_NAME_WORD_PENALTY = 15;
-const IGNORED_WORD_KIND_PENALTY = 40;
+// Other readings of a query are tried while the best score is below these.
+const MIN_SCORE_WITHOUT_RESPACING = 0;
+const MIN_SCORE_WITHOUT_IGNORING = -50;
+const MAX_RESPACED_QUERY_COUNT = 3;
 
-function getTownPhrases({name, nameRu, nameEn, aliases}) {
-  return parsePhrases([name, nameRu, nameEn, ...aliases].join(','));
+const RESPACING_PENALTY = 10;
+const IGNORED_WORD_PENALTY = 100;
+// Prefers to ignore a word that means nothing here, or only narrows the search.
+const IGNORED_NAME_PENALTY = 20;
+
+/** Results this far below the best one are dropped. */
+const SCORE_RANGE = 115;
+
+const hasOnlyTypos = qualities => [...qualities.values()].every(isTypoQuality);
+
+function isInAnyName({names}) {
+  return names.placeIndexes.some(
+    placeIndex => !isTypoQuality(names.qualities[placeIndex]),
+  );
+}
+
+function isKindOrTown(word) {
+  return !hasOnlyTypos(word.kindQualities) || !hasOnlyTypos(word.townQualities);
+}
+
+/** The sets of words to try without: each word alone, and all the unknown ones together. */
+function listIgnorableWords(words) {
+  const requiredWords = words.filter(word => !word.isFiller);
+  const unknownWords = requiredWords.filter(
+    word => !isInAnyName(word) && !isKindOrTown(word),
+  );
+  return [
+    ...requiredWords.map(word => [word]),
+    ...(unknownWords.length > 1 ? [unknownWords] : []),
+  ].filter(ignoredWords => ignoredWords.length < requiredWords.length);
+}
+
+function getBestScore(readings) {
+  return Math.max(...readings.map(reading => reading.bestScore));
 }
 
 /**
@@ -26,131 +55,64 @@ export function createPlaceSearch({
   typoDictionary,
   findPostings,
 }) {
-  const nameIndex = {placeCount: places.length, typoDictionary, findPostings};
-  const kindMatcher = createPhraseMatcher(KINDS);
-  const townMatcher = createPhraseMatcher(
-    towns.map(town => ({...town, phrases: getTownPhrases(town)})),
-  );
-  // A keystroke changes one word, so the others are reused from the last query.
-  let previousWords = [];
+  const catalog = {places, placeGroups: groupPlacesByKind(places)};
+  const {lookUpWords, addPhraseMatches} = createWordLookup({
+    towns,
+    nameIndex: {placeCount: places.length, typoDictionary, findPostings},
+  });
 
-  async function lookUpWord(word) {
-    const previousWord = previousWords.find(
-      ({key, letterCount, isLast, isFiller}) =>
-        key === word.key &&
-        letterCount === word.letterCount &&
-        isLast === word.isLast &&
-        isFiller === word.isFiller,
+  function scoreReading(words, penalty) {
+    const {results, town} = scoreWords(addPhraseMatches(words), catalog);
+    const bestScore = results.reduce(
+      (best, result) => Math.max(best, result.score - penalty),
+      -Infinity,
     );
-    return (
-      previousWord ?? {
-        ...word,
-        names: await matchNames(word, nameIndex),
-        kindQualities: word.isFiller ? new Map() : kindMatcher.matchWord(word),
-        townQualities: word.isFiller ? new Map() : townMatcher.matchWord(word),
+    return {results, town, penalty, bestScore};
+  }
+
+  /** The query as typed and, while that finds nothing good, respaced or without a word. */
+  async function listReadings(words) {
+    const readings = [scoreReading(words, 0)];
+    if (getBestScore(readings) < MIN_SCORE_WITHOUT_RESPACING) {
+      const queries = listRespacedQueries(words, typoDictionary);
+      for (const query of queries.slice(0, MAX_RESPACED_QUERY_COUNT)) {
+        const respacedWords = await lookUpWords(parseQuery(query));
+        readings.push(scoreReading(respacedWords, RESPACING_PENALTY));
       }
-    );
-  }
-
-  function addPhraseMatches(words) {
-    const kindMatches = kindMatcher.matchPhrases(
-      words,
-      words.map(word => word.kindQualities),
-    );
-    const townMatches = townMatcher.matchPhrases(
-      words,
-      words.map(word => word.townQualities),
-    );
-    return words.map((word, index) => ({
-      ...word,
-      kindMatch: kindMatches[index],
-      townMatch: townMatches[index],
-    }));
-  }
-
-  function scoreWords(plainWords) {
-    const words = addPhraseMatches(plainWords);
-    const nameResults = scoreByName(words, places);
-    const {
-      results = [],
-      anchor = null,
-      isTownQuery,
-    } = scoreByKind(words, places) ?? {};
-    if (anchor === null) {
-      // The places of a bare kind are ordered by distance alone, whatever their names.
-      const isBareKind = results[0]?.score > 0;
-      const listedIndexes = new Set(
-        isBareKind ? results.map(result => result.placeIndex) : [],
-      );
-      return {
-        nameResults: nameResults.filter(
-          result => !listedIndexes.has(result.placeIndex),
-        ),
-        kindResults: results,
-        anchor,
-      };
     }
-    const listedIndexes = new Set(results.map(result => result.placeIndex));
-    return {
-      nameResults: nameResults
-        .filter(
-          result =>
-            !isTownQuery ||
-            results.length === 0 ||
-            result.penalty < 25 ||
-            listedIndexes.has(result.placeIndex),
-        )
-        .map(result =>
-          isTownQuery &&
-          listedIndexes.has(result.placeIndex) &&
-          result.share >= DISTINCTIVE_WORDS_SHARE
-            ? {...result, score: result.score + KIND_SCORE}
-            : result,
-        ),
-      kindResults: results,
-      anchor,
-    };
+    if (getBestScore(readings) < MIN_SCORE_WITHOUT_IGNORING) {
+      for (const ignoredWords of listIgnorableWords(words)) {
+        const isNameIgnored = ignoredWords.some(
+          word => isInAnyName(word) && !isKindOrTown(word),
+        );
+        readings.push(
+          scoreReading(
+            words.filter(word => !ignoredWords.includes(word)),
+            IGNORED_WORD_PENALTY + (isNameIgnored ? IGNORED_NAME_PENALTY : 0),
+          ),
+        );
+      }
+    }
+    return readings;
   }
 
   /**
-   * Resolves to `{scores, anchor}`. `scores` is indexed by place and holds 0 for
-   * no match. `anchor` is the town or place that the query asks to look around.
+   * Resolves to `{scores, town}`. `scores` is indexed by place and holds 0 for
+   * no match. `town` is the one that the query asks to look in, or null.
    */
   return async function searchPlaces(query) {
-    const words = await Promise.all(parseQuery(query).map(lookUpWord));
-    previousWords = words;
-    const scores = new Uint16Array(places.length);
-    let anchor = null;
-    let resultCount = 0;
-
-    function addResults(results, penalty) {
+    const readings = await listReadings(await lookUpWords(parseQuery(query)));
+    const bestScore = getBestScore(readings);
+    const scores = new Uint8Array(places.length);
+    readings.forEach(({results, penalty}) =>
       results.forEach(({placeIndex, score}) => {
         scores[placeIndex] = Math.max(
           scores[placeIndex],
-          SCORE_OFFSET + score - penalty,
+          SCORE_RANGE + score - penalty - bestScore,
         );
-      });
-      resultCount += results.length;
-    }
-
-    const interpretation = scoreWords(words);
-    addResults(interpretation.nameResults, 0);
-    addResults(interpretation.kindResults, 0);
-    anchor = interpretation.anchor;
-
-    const requiredWords = words.filter(word => !word.isFiller);
-    if (resultCount === 0 && requiredWords.length > 1) {
-      requiredWords.forEach(ignoredWord => {
-        const partial = scoreWords(words.filter(word => word !== ignoredWord));
-        const penalty =
-          ignoredWord.names.placeIndexes.length > 0
-            ? IGNORED_NAME_WORD_PENALTY
-            : 0;
-        addResults(partial.nameResults, penalty);
-        addResults(partial.kindResults, penalty + IGNORED_WORD_KIND_PENALTY);
-        anchor = anchor ?? partial.anchor;
-      });
-    }
-    return {scores, anchor};
+      }),
+    );
+    const {town} = readings.find(reading => reading.bestScore === bestScore);
+    return {scores, town};
   };
 }

@@ -8,6 +8,9 @@ import {KINDS, isFillerKey, isOfKind} from './vocabulary/vocabulary';
 export const WHOLE_NAME_SHARE = 100;
 export const DISTINCTIVE_WORDS_SHARE = 90;
 
+/** A place's local, English and Russian names come before its aliases. */
+export const FIRST_ALIAS_INDEX = 3;
+
 /** Venues call themselves café, bar and restaurant freely, so all of those are generic for each. */
 function listGenericKeys(place) {
   return KINDS.filter(
@@ -19,7 +22,7 @@ function listGenericKeys(place) {
 
 /**
  * Collects the postings of every token: a flat array of
- * `placeIndex, share, placeIndex, share, …`.
+ * `placeIndex, nameIndex, share` triples.
  */
 export function createSearchIndexBuilder() {
   const postingsByToken = new Map();
@@ -43,16 +46,11 @@ export function createSearchIndexBuilder() {
     return genericKeysBySubcategory.get(subcategory);
   }
 
-  function addName(sharesByToken, name, genericKeys, isAlias) {
-    const words = splitIntoWords(name)
-      .map(getKeys)
-      .filter(keys => keys.length > 0);
+  function addName(words, genericKeys, placeIndex, nameIndex) {
     const isGeneric = keys => isFillerKey(keys[0]) || genericKeys.has(keys[0]);
     const genericCount = words.filter(isGeneric).length;
     const distinctiveShare =
-      (genericCount > 0 || isAlias
-        ? DISTINCTIVE_WORDS_SHARE
-        : WHOLE_NAME_SHARE) /
+      (genericCount > 0 ? DISTINCTIVE_WORDS_SHARE : WHOLE_NAME_SHARE) /
       (words.length - genericCount);
     const genericShare =
       (WHOLE_NAME_SHARE - DISTINCTIVE_WORDS_SHARE) / genericCount;
@@ -62,7 +60,10 @@ export function createSearchIndexBuilder() {
         isGeneric(keys) ? genericShare : distinctiveShare,
       );
       keys.forEach(key => {
-        sharesByToken.set(key, Math.max(share, sharesByToken.get(key) ?? 0));
+        if (!postingsByToken.has(key)) {
+          postingsByToken.set(key, []);
+        }
+        postingsByToken.get(key).push(placeIndex, nameIndex, share);
       });
     });
   }
@@ -71,19 +72,23 @@ export function createSearchIndexBuilder() {
     postingsByToken,
 
     addPlace(place, placeIndex) {
-      const genericKeys = getGenericKeys(place);
-      const sharesByToken = new Map();
-      new Set([place.nameLocal, place.nameEn, place.nameRu]).forEach(name =>
-        addName(sharesByToken, name, genericKeys, false),
-      );
-      place.aliases.forEach(alias =>
-        addName(sharesByToken, alias, genericKeys, true),
-      );
-      sharesByToken.forEach((share, token) => {
-        if (!postingsByToken.has(token)) {
-          postingsByToken.set(token, []);
+      const names = [
+        place.nameLocal,
+        place.nameEn,
+        place.nameRu,
+        ...place.aliases,
+      ];
+      // Most names are one another's transliterations and have the same keys.
+      const addedSignatures = new Set();
+      names.forEach((name, nameIndex) => {
+        const words = splitIntoWords(name)
+          .map(getKeys)
+          .filter(keys => keys.length > 0);
+        const signature = words.join(' ');
+        if (!addedSignatures.has(signature)) {
+          addedSignatures.add(signature);
+          addName(words, getGenericKeys(place), placeIndex, nameIndex);
         }
-        postingsByToken.get(token).push(placeIndex, share);
       });
     },
   };

@@ -4,22 +4,32 @@ const MIN_STEM_LENGTH = 3;
 // prettier-ignore
 const ENDINGS = [
   '', 'a', 'e', 'i', 'o', 'u', 's', 'es', 'ia', 'iu', 'ei', 'oi', 'oe', 'om', 'em', 'im',
-  'ov', 'ev', 'og', 'ah', 'ih', 'am', 'aia', 'uiu', 'iah', 'ami', 'ama', 'ima', 'ogo', 'ego',
-  'omu',
+  'ov', 'ev', 'og', 'ah', 'ih', 'am', 'ami', 'ama', 'ima', 'ogo', 'ego', 'omu',
 ];
 
+// «Которский», «Будванская», and «Тиватский», whose key has c for "ts".
+const ADJECTIVE_SUFFIX_PATTERN = /(?:an)?([sc])k(?:[aeiou]|o[ei]|ih|om|ogo)$/;
+
+function replaceEndings(key) {
+  return ENDINGS.filter(
+    ending =>
+      key.length - ending.length >= MIN_STEM_LENGTH && key.endsWith(ending),
+  ).flatMap(ending => {
+    const stem = key.slice(0, key.length - ending.length);
+    return ENDINGS.map(otherEnding => stem + otherEnding);
+  });
+}
+
 /**
- * Every key that differs from `key` only in its ending: `budvi` gives `budva`.
- * Most are not words; they are only looked up.
+ * Every key that differs from `key` only in its ending: `budvi` and `budvanski`
+ * both give `budva`. Most are not words; they are only looked up.
  */
 export function listInflections(key) {
-  const inflections = [];
-  for (const ending of ENDINGS) {
-    const stemLength = key.length - ending.length;
-    if (stemLength >= MIN_STEM_LENGTH && key.endsWith(ending)) {
-      const stem = key.slice(0, stemLength);
-      inflections.push(...ENDINGS.map(otherEnding => stem + otherEnding));
-    }
+  if (/\d/.test(key)) {
+    return [];
   }
-  return /\d/.test(key) ? [] : inflections;
+  const nounKey = key.replace(ADJECTIVE_SUFFIX_PATTERN, (_, letter) =>
+    letter === 'c' ? 't' : '',
+  );
+  return [...new Set([key, nounKey])].flatMap(replaceEndings);
 }

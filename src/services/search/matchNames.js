@@ -16,8 +16,9 @@ function listAlternatives(word, typoDictionary) {
 }
 
 /**
- * Finds the places that have `word` in a name. `qualities` and `shares` are
- * indexed by place, and hold 0 for the places that are not in `placeIndexes`.
+ * Finds the places that have `word` in a name. `qualities` is indexed by place,
+ * with 0 for the places that are not in `placeIndexes`. `sharesByPlace` maps a
+ * place index to the word's share of each of that place's names.
  */
 export async function matchNames(
   word,
@@ -29,26 +30,35 @@ export async function matchNames(
 
   const placeIndexes = [];
   const qualities = new Uint8Array(placeCount);
-  const shares = new Uint8Array(placeCount);
+  const sharesByPlace = new Map();
   rows.forEach(({token, postings}) => {
     const quality = Math.max(
       alternatives.get(token) ?? 0,
       token.startsWith(word.key) ? MATCH_QUALITY.PREFIX : 0,
     );
-    for (let offset = 0; offset < postings.length; offset += 2) {
+    for (let offset = 0; offset < postings.length; offset += 3) {
       const placeIndex = postings[offset];
-      const share = postings[offset + 1];
       if (qualities[placeIndex] === 0) {
         placeIndexes.push(placeIndex);
       }
-      if (
-        quality > qualities[placeIndex] ||
-        (quality === qualities[placeIndex] && share > shares[placeIndex])
-      ) {
+      // Only the best spelling of the word in a place's names counts.
+      if (quality > qualities[placeIndex]) {
         qualities[placeIndex] = quality;
-        shares[placeIndex] = share;
+        sharesByPlace.set(placeIndex, []);
+      }
+      // A word that is both unfinished and misspelt is too weak to cover a name.
+      if (
+        quality === qualities[placeIndex] &&
+        quality > MATCH_QUALITY.UNFINISHED_TYPO
+      ) {
+        const shares = sharesByPlace.get(placeIndex);
+        const nameIndex = postings[offset + 1];
+        shares[nameIndex] = Math.max(
+          shares[nameIndex] ?? 0,
+          postings[offset + 2],
+        );
       }
     }
   });
-  return {placeIndexes, qualities, shares};
+  return {placeIndexes, qualities, sharesByPlace};
 }

@@ -12,3 +12,7 @@ export const MATCH_QUALITY = {
 export function isTypoQuality(quality) {
   return quality <= MATCH_QUALITY.ONE_TYPO;
 }
+
+export function getPenalty(quality) {
+  return MATCH_QUALITY.EXACT - quality;
+}

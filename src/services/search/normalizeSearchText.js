@@ -10,16 +10,16 @@ const LATIN_BY_LETTER = {
 
 const NON_ASCII_LETTERS = Object.keys(LATIN_BY_LETTER).join('');
 const NON_ASCII_LETTER_PATTERN = new RegExp(`[${NON_ASCII_LETTERS}]`, 'g');
-const WORD_PATTERN = new RegExp(`[a-z0-9${NON_ASCII_LETTERS}]+`, 'g');
+const WORD_PATTERN = new RegExp(`[a-z${NON_ASCII_LETTERS}]+|[0-9]+`, 'g');
 const DIACRITIC_OR_APOSTROPHE_PATTERN = /[\u0300-\u036f'’‘`´ʼʹ]/g;
 
 // One letter for each sound that Montenegrin, Russian and English spell differently.
 const LETTER_RULES = [
   [/d(?:zh?|j)/g, 'd'],
   [/t?ch/g, 'c'],
-  [/([szk])h/g, (_, letter) => (letter === 'k' ? 'h' : letter)],
+  [/([sz])h/g, '$1'],
+  [/kh/g, 'h'],
   [/([ln])j(?![aeiou])/g, '$1'],
-  [/[jy]/g, 'i'],
   [/w/g, 'v'],
   [/q/g, 'k'],
   [/x/g, 'ks'],
@@ -28,10 +28,13 @@ const LETTER_RULES = [
 // These rewrite a letter because of the next one, so they alter a word's prefixes.
 const CONTRACTION_RULES = [
   [/t[sz]/g, 'c'],
-  [/i+e/g, 'e'],
+  [/[ijy]+e/g, 'e'],
+  [/\B[jy](?=[au])/g, ''],
+  [/([b-df-hk-np-tvz])yo/g, '$1e'],
 ];
 
-const DOUBLE_LETTER_RULES = [[/([a-z])\1+/g, '$1']];
+const GLIDE_RULE = [/[ijy]+/g, 'i'];
+const DOUBLE_LETTER_RULE = [/([a-z])\1(?!\1)/g, '$1'];
 
 // How a Russian speaker hears an English or Italian name: Casa is «Каса».
 const FOREIGN_READING_RULES = [
@@ -52,9 +55,10 @@ const FOREIGN_READING_RULES = [
 const KEY_RULES = [
   ...LETTER_RULES,
   ...CONTRACTION_RULES,
-  ...DOUBLE_LETTER_RULES,
+  GLIDE_RULE,
+  DOUBLE_LETTER_RULE,
 ];
-const UNCONTRACTED_KEY_RULES = [...LETTER_RULES, ...DOUBLE_LETTER_RULES];
+const LITERAL_RULES = [...LETTER_RULES, GLIDE_RULE];
 
 function applyRules(text, rules) {
   return rules.reduce((result, rule) => result.replace(rule[0], rule[1]), text);
@@ -91,6 +95,14 @@ export function normalizeSearchText(text) {
 }
 
 /**
+ * The key of a word from `splitIntoWords` with no letters merged. One typo can
+ * merge two ("Skaar" for Skadar), and would then count twice.
+ */
+export function getLiteralKey(word) {
+  return applyRules(transliterateToLatin(word), LITERAL_RULES);
+}
+
+/**
  * The keys to index a word from `splitIntoWords` under: its own key first, then
  * those that an unfinished query or a foreign reading of the word produces.
  */
@@ -99,7 +111,7 @@ export function listIndexKeys(word) {
   return [
     ...new Set([
       applyRules(latinWord, KEY_RULES),
-      applyRules(latinWord, UNCONTRACTED_KEY_RULES),
+      applyRules(latinWord, [...LITERAL_RULES, DOUBLE_LETTER_RULE]),
       applyRules(applyRules(word, FOREIGN_READING_RULES), KEY_RULES),
     ]),
   ].filter(key => /^[a-z0-9]+$/.test(key));

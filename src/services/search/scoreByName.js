@@ -1,9 +1,10 @@
 import {getDistanceKm} from '../location/geometry';
 import {
   DISTINCTIVE_WORDS_SHARE,
+  FIRST_ALIAS_INDEX,
   WHOLE_NAME_SHARE,
 } from './createSearchIndexBuilder';
-import {MATCH_QUALITY, isTypoQuality} from './matchQuality';
+import {MATCH_QUALITY, getPenalty, isTypoQuality} from './matchQuality';
 import {isOfKind} from './vocabulary/vocabulary';
 
 /** How far from a town's centre a place of a neighbouring town still counts as near it. */
@@ -13,12 +14,12 @@ export const TOWN_RADIUS_KM = 3;
 // an ordinary one of exactly that name, but not with a worse spelling.
 export const PROMINENCE_BONUSES = [0, 8, 22, 30];
 const DISTINCTIVE_WORDS_BONUS = 20;
-// Puts the town Bečići before the better-known Bečići Beach.
-const WHOLE_NAME_BONUSES = [0, 2, 12, 12];
+// Ordinary places get none, so that "Benu" and "Apoteka Benu" go by distance.
+const WHOLE_ALIAS_BONUSES = [0, 1, 10, 10];
+const WHOLE_NAME_BONUSES = [0, 2, 19, 19];
 
 // The query calls a restaurant a café, or a fortress an island.
 const RELATED_KIND_PENALTIES = {food: 15, sight: 45};
-const IN_TOWN_PENALTY = 2;
 const NEAR_TOWN_PENALTY = 10;
 
 function getKindQuality(place, {entries, quality}) {
@@ -32,7 +33,7 @@ function getKindQuality(place, {entries, quality}) {
 
 function getTownQuality(place, {entries, quality}) {
   if (entries.some(town => town.id === place.townId)) {
-    return quality - IN_TOWN_PENALTY;
+    return quality;
   }
   return entries.some(town => getDistanceKm(town, place) <= TOWN_RADIUS_KM)
     ? quality - NEAR_TOWN_PENALTY
@@ -52,27 +53,66 @@ function getWordQuality(word, place, placeIndex) {
   );
 }
 
+/** The share of each of a place's names that `words` cover together. */
+function sumShares(words, placeIndex) {
+  const totalShares = [];
+  for (let index = 0; index < words.length; index++) {
+    const shares = words[index].names.sharesByPlace.get(placeIndex) ?? [];
+    for (let nameIndex = 0; nameIndex < shares.length; nameIndex++) {
+      totalShares[nameIndex] =
+        (totalShares[nameIndex] ?? 0) + (shares[nameIndex] ?? 0);
+    }
+  }
+  return totalShares;
+}
+
+function getCoverageBonus(share, nameIndex, {prominence, subcategory}) {
+  if (share < WHOLE_NAME_SHARE) {
+    return share < DISTINCTIVE_WORDS_SHARE ? 0 : DISTINCTIVE_WORDS_BONUS;
+  }
+  const bonuses =
+    nameIndex < FIRST_ALIAS_INDEX ? WHOLE_NAME_BONUSES : WHOLE_ALIAS_BONUSES;
+  // A village comes before the station that is named after it.
+  const settlementBonus =
+    subcategory === 'settlement' && prominence > 0 ? 1 : 0;
+  return DISTINCTIVE_WORDS_BONUS + bonuses[prominence] + settlementBonus;
+}
+
 function scorePlace(words, place, placeIndex) {
   let penalty = 0;
-  let share = 0;
   let hasTypo = false;
+  // One word must match by name, even where it fits the kind or the town better.
+  let nameMatchPenalty = MATCH_QUALITY.EXACT;
   for (let index = 0; index < words.length; index++) {
     const word = words[index];
-    share += word.names.shares[placeIndex];
     if (!word.isFiller) {
       const quality = getWordQuality(word, place, placeIndex);
       if (quality <= 0) {
         return null;
       }
-      penalty += MATCH_QUALITY.EXACT - quality;
+      penalty += getPenalty(quality);
       hasTypo = hasTypo || isTypoQuality(quality);
+      nameMatchPenalty = Math.min(
+        nameMatchPenalty,
+        quality - word.names.qualities[placeIndex],
+      );
     }
   }
-  const score =
-    PROMINENCE_BONUSES[place.prominence] +
-    (share >= DISTINCTIVE_WORDS_SHARE ? DISTINCTIVE_WORDS_BONUS : 0) +
-    (share >= WHOLE_NAME_SHARE ? WHOLE_NAME_BONUSES[place.prominence] : 0) -
-    penalty;
+  penalty += nameMatchPenalty;
+
+  const shares = sumShares(words, placeIndex);
+  let share = 0;
+  let coverageBonus = 0;
+  for (let nameIndex = 0; nameIndex < shares.length; nameIndex++) {
+    if (shares[nameIndex] > share) {
+      share = shares[nameIndex];
+      coverageBonus = Math.max(
+        coverageBonus,
+        getCoverageBonus(share, nameIndex, place),
+      );
+    }
+  }
+  const score = PROMINENCE_BONUSES[place.prominence] + coverageBonus - penalty;
   return {placeIndex, score, penalty, share, hasTypo};
 }
 
@@ -100,7 +140,7 @@ export function scoreByName(words, places) {
     .filter(result => result !== null);
 
   // A correctly spelt query may still be a slip for a famous name, but not for any other.
-  return results.some(result => result.penalty <= IN_TOWN_PENALTY)
+  return results.some(result => result.penalty === 0)
     ? results.filter(
         result => !result.hasTypo || places[result.placeIndex].prominence >= 2,
       )

@@ -15,11 +15,11 @@ function getLetterMask(token) {
   return mask;
 }
 
-function getAllowedTypoCount({key, letterCount}) {
-  if (letterCount < MIN_LETTERS_FOR_ONE_TYPO || /\d/.test(key)) {
+function getAllowedTypoCount({key, text}) {
+  if (text.length < MIN_LETTERS_FOR_ONE_TYPO || /\d/.test(key)) {
     return 0;
   }
-  return letterCount < MIN_LETTERS_FOR_TWO_TYPOS ? 1 : 2;
+  return text.length < MIN_LETTERS_FOR_TWO_TYPOS ? 1 : 2;
 }
 
 /** The Levenshtein distance, except that swapping the first differing pair of letters costs 1. */
@@ -52,6 +52,10 @@ export function addToTypoDictionary(groups, token) {
   }
 }
 
+export function hasToken(groups, token) {
+  return groups[token.length]?.tokens.includes(token) ?? false;
+}
+
 function hasAtMostBits(mask, bitCount) {
   const withoutOneBit = mask & (mask - 1);
   return (
@@ -59,21 +63,14 @@ function hasAtMostBits(mask, bitCount) {
   );
 }
 
-/**
- * The tokens that `word` (`{key, letterCount, isLast}`) may be a misspelling
- * of, as a map from token to quality. The last word may also be unfinished.
- */
-export function findTypos(groups, word) {
-  const qualities = new Map();
-  const allowedCount = getAllowedTypoCount(word);
-  if (allowedCount === 0) {
-    return qualities;
-  }
-  const {key} = word;
+function addTypos(qualities, groups, key, {allowedCount, isLast}) {
   const keyMask = getLetterMask(key);
   const mayBeUnfinished =
-    word.isLast && key.length >= MIN_LETTERS_FOR_UNFINISHED_TYPO;
+    isLast && key.length >= MIN_LETTERS_FOR_UNFINISHED_TYPO;
   const maxLength = key.length + allowedCount;
+
+  const addQuality = (token, quality) =>
+    qualities.set(token, Math.max(quality, qualities.get(token) ?? 0));
 
   function compareToken(token, tokenMask) {
     if (
@@ -82,7 +79,7 @@ export function findTypos(groups, word) {
     ) {
       const typoCount = countTypos(key, token);
       if (typoCount <= allowedCount) {
-        qualities.set(
+        addQuality(
           token,
           typoCount === 2 ? MATCH_QUALITY.TWO_TYPOS : MATCH_QUALITY.ONE_TYPO,
         );
@@ -96,7 +93,7 @@ export function findTypos(groups, word) {
       (countTypos(key, token.slice(0, key.length)) <= 1 ||
         countTypos(key, token.slice(0, key.length + 1)) <= 1)
     ) {
-      qualities.set(token, MATCH_QUALITY.UNFINISHED_TYPO);
+      addQuality(token, MATCH_QUALITY.UNFINISHED_TYPO);
     }
   }
 
@@ -114,5 +111,23 @@ export function findTypos(groups, word) {
         }
       }
     });
+}
+
+/**
+ * The tokens that a word from `parseQuery` may be a misspelling of, as a map
+ * from token to quality. The last word of a query may also be unfinished.
+ */
+export function findTypos(groups, word) {
+  const qualities = new Map();
+  const allowedCount = getAllowedTypoCount(word);
+  if (allowedCount > 0) {
+    addTypos(qualities, groups, word.key, {allowedCount, isLast: word.isLast});
+    if (word.literalKey !== word.key) {
+      addTypos(qualities, groups, word.literalKey, {
+        allowedCount,
+        isLast: false,
+      });
+    }
+  }
   return qualities;
 }

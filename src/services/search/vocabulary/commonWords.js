@@ -4,10 +4,11 @@ export const FILLER_WORDS = [
   'где как что куда найти купить можно хочу нужен нужна мне мной меня есть тут здесь сейчас',
   'добраться доехать ближайший ближайшая ближайшее ближайшие лучший лучшая лучшее лучшие',
   'хороший хорошая хорошее хорошие вкусно недорого недорогой бесплатный бесплатная',
-  'черногория черногории центре',
+  'круглосуточно круглосуточная круглосуточный черногория черногории центре',
   'the a an of in at on to for from by with and near nearby nearest closest around next',
   'where how what is are can i me my find buy get need here now best good cheap free',
-  'montenegro',
+  'часы работы отзывы фото цена цены адрес билет билеты экскурсия меню',
+  'montenegro opening hours reviews photos prices address ticket tickets tour visit menu',
   'u na kod do od za sa blizu pored gdje gde je najbliža najbliži najbolji',
 ].join(' ');
 
@@ -30,6 +31,7 @@ export const SYNONYM_GROUPS = [
   'стены, стена, walls, zidine, bedemi',
   'маяк, lighthouse, svetionik',
   'набережная, promenade, šetalište',
+  'отель, гостиница, hotel',
   'дом, house, kuća',
   'центр, centre, center, centar',
 ];

@@ -132,7 +132,7 @@ export const SERVICE_KINDS = [
   {
     subcategories: ['train_station'],
     terms:
-      'жд, жд вокзал, жд станция, железнодорожный вокзал, железнодорожная станция, поезд, электричка, train, train station, railway, railway station, voz, željeznička, željeznička stanica',
+      'жд, ж/д, жд вокзал, ж/д вокзал, жд станция, железнодорожный вокзал, железнодорожная станция, поезд, электричка, train, train station, railway, railway station, voz, željeznička, željeznička stanica',
   },
   {
     subcategories: ['train_station', 'bus_station'],

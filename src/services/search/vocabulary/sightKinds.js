@@ -12,7 +12,7 @@ export const SIGHT_KINDS = [
   {
     subcategories: ['settlement', 'town'],
     terms:
-      'город, городок, деревня, село, посёлок, town, city, village, grad, selo, naselje',
+      'город, городок, деревня, село, посёлок, town, city, village, selo, naselje',
   },
   {
     subcategories: ['fortress'],
@@ -22,7 +22,7 @@ export const SIGHT_KINDS = [
   },
   {
     subcategories: ['palace'],
-    terms: 'дворец, дворцы, palace, palazzo, palata, dvorac, dvor',
+    terms: 'дворец, дворцы, palace, palazzo, palata, dvorac',
   },
   {
     subcategories: ['monastery'],
