@@ -36,24 +36,33 @@ const UNSUPPORTED_SELECTOR_PATTERN =
 const TWELVE_HOUR_SPAN_PATTERN =
   /(?<![\d:.])(?:0?[6-9]|1[0-2])(?:[:.]\d\d)? ?- ?[4-9](?:[:.]\d\d)?(?![\d:.]| ?[ap]\.?m)/i;
 
-/** The library's canonical spelling of `hoursText`, one rule per line; null for invalid syntax. */
-function normalizeHours(hoursText) {
+/** The library's canonical spelling of `text`, one rule per line; null when it rejects the text. */
+function prettifyHours(text) {
+  try {
+    return new OpeningHours(text, SYNTAX_CHECK_LOCATION).prettifyValue({
+      conf: {rule_sep_string: '\n'},
+    });
+  } catch {
+    return null;
+  }
+}
+
+function listRuleLines(hoursText) {
   // Leading separators make the library's check for blank text backtrack exponentially.
   const text = hoursText
     .replace(/"[^"]*"/g, '"comment"')
     .replace(/^[\s;]+/, '');
-  try {
-    const hours = new OpeningHours(text, SYNTAX_CHECK_LOCATION);
-    return hours
-      .prettifyValue({conf: {rule_sep_string: '\n'}})
-      .replace(MISSING_SEPARATOR_PATTERN, ';\n');
-  } catch (error) {
-    // The library throws a string for a syntax error.
-    if (error instanceof Error) {
-      throw error;
-    }
-    return null;
-  }
+  return prettifyHours(text)
+    ?.replace(MISSING_SEPARATOR_PATTERN, ';\n')
+    .split('\n')
+    .filter(Boolean);
+}
+
+function isValidSelector(selector) {
+  return (
+    !selector ||
+    (!selector.includes('PH') && prettifyHours(`${selector} open`) !== null)
+  );
 }
 
 function parseTimeSpans(times) {
@@ -111,7 +120,7 @@ function parseRule(line, previousLine) {
   if (
     hasMistypedSpan ||
     UNSUPPORTED_SELECTOR_PATTERN.test(selector) ||
-    /^,|,$|PH/.test(selectors.holidaySelector ?? '')
+    !Object.values(selectors).every(isValidSelector)
   ) {
     return null;
   }
@@ -134,7 +143,7 @@ export function parseRules(hoursText) {
   ) {
     return null;
   }
-  const lines = normalizeHours(hoursText)?.split('\n').filter(Boolean);
+  const lines = listRuleLines(hoursText);
   const rules = lines?.map((line, index) =>
     parseRule(line.trim(), lines[index - 1] ?? ''),
   );

@@ -88,6 +88,7 @@ for (const [description, hoursText] of [
   ['hours for one year', '2024 Mo-Fr 10:00-12:00'],
   ['a movable date', 'Mo-Fr 10:00-12:00; easter off'],
   ['a span that may be on the 12-hour clock', 'Mo-Fr 9:00-5:00'],
+  ['a dangling comma', '24/7 Fr ,'],
   ['mistyped spans', 'Mo-Sa 07:00-07:00,21:00-21:00'],
   ['a run of separators', `${'; '.repeat(60)}x`],
 ]) {

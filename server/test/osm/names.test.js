@@ -49,6 +49,7 @@ describe('a tagged translation is used only when it is a name in its language', 
     ['beach', {name: 'Plaža Jaz', 'name:ru': 'Пляж Язь', 'name:en': 'Jaz Sands'}, 'Пляж Язь | Jaz Sands | Plaža Jaz'],
     ['beach', {name: 'Plaža Jaz', 'name:ru': 'Jaz beach'}, 'Пляж Яз | Jaz Beach | Plaža Jaz'],
     ['beach', {name: 'Plaža Jaz', 'name:ru': 'пляж с песком'}, 'Пляж Яз | Jaz Beach | Plaža Jaz'],
+    ['beach', {name: 'Slovenska plaža', 'name:ru': 'Словацкий пляж'}, 'Словенский пляж | Slovenska Beach | Slovenska plaža'],
     ['beach', {name: 'Plaža Jaz', 'name:en': 'Пляж'}, 'Пляж Яз | Jaz Beach | Plaža Jaz'],
   ]);
 });

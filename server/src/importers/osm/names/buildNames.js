@@ -61,6 +61,10 @@ function isRemark(tags, key) {
 }
 
 function selectRussianName(tags, subcategory, translation) {
+  // An adjective in -ski translates by rule, while mappers mistake one for another: Slovenska for Slovak.
+  if (hasLocalName(tags) && /^\S+ск(ий|ая|ое) \p{Ll}+$/u.test(translation.ru)) {
+    return translation.ru;
+  }
   const taggedName = isRemark(tags, 'name:ru') ? null : getRussianName(tags);
   const isComplete =
     taggedName &&
