@@ -11,13 +11,13 @@ const PACK_FORMAT_VERSION = 1;
 // Tiles are drawn on the main thread while this many others are being compressed.
 const MAX_PENDING_TILE_COUNT = 8;
 
-async function renderTiles({source, tilesByZoom, onProgress}) {
+async function renderTiles({source, plan, onProgress}) {
   const renderer = createTileRenderer(source);
-  const totalCount = [...tilesByZoom.values()].flat().length;
+  const totalCount = plan.flatMap(({tiles}) => tiles).length;
   const pendingTiles = [];
-  for (const [zoom, tiles] of tilesByZoom) {
-    const renderTile = renderer.prepareZoom(zoom, tiles);
-    for (const tile of tiles) {
+  for (const zoomPlan of plan) {
+    const renderTile = renderer.prepareZoom(zoomPlan);
+    for (const tile of zoomPlan.tiles) {
       const indexes = quantizePixels(renderTile(tile));
       pendingTiles.push(encodePng(indexes).then(bytes => ({...tile, bytes})));
       await pendingTiles.at(-MAX_PENDING_TILE_COUNT);
@@ -36,8 +36,8 @@ export async function buildTilePacks({
 }) {
   const {ringsByRegionId} = source;
   const maxZoom = nativeZooms.at(-1);
-  const tilesByZoom = planCoverage({maxZoom, ringsByRegionId, places});
-  const tiles = await renderTiles({source, tilesByZoom, onProgress});
+  const plan = planCoverage({nativeZooms, ringsByRegionId, places});
+  const tiles = await renderTiles({source, plan, onProgress});
 
   return REGIONS.map(({id, name}) => ({
     id,

@@ -73,17 +73,17 @@ function drawLayer(context, {fill, stroke, width, dash}, pathLists, tileBox) {
 
 /**
  * `shapes` are `{kind, paths}` in degrees; `labels` are as for `placeLabels`.
- * `prepareZoom(zoom, tiles)` returns a function from one of `tiles` to its RGBA pixels.
+ * `prepareZoom({zoom, tiles, finerTiles})` returns a function from one of `tiles` to its RGBA pixels.
  */
 export function createTileRenderer({shapes, labels}) {
   const shapeIndex = indexShapes(shapes);
 
-  function prepareZoom(zoom, tiles) {
+  function prepareZoom({zoom, tiles, finerTiles}) {
     const layers = listLayers(zoom);
     const filledKinds = new Set(
       layers.filter(layer => layer.fill).map(layer => layer.kind),
     );
-    const layoutsByTilePath = placeLabels({labels, tiles, zoom});
+    const layoutsByTilePath = placeLabels({labels, zoom, tiles, finerTiles});
     const pathsByShape = new Map();
 
     function getPaths(shape) {

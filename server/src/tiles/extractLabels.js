@@ -26,7 +26,7 @@ const MAX_ANCHOR_COUNT = 6;
 const ABBREVIATIONS = [
   [/^Nacionalni park /, 'NP '],
   [/^Bulevar /, 'Bul. '],
-  [/^Ulica (?=\S+ \S)/, ''],
+  [/^[Uu]lica (?=\p{Lu}\S* \S)/u, ''],
 ];
 
 function getLabelText(tags) {

@@ -18,7 +18,7 @@ const ITALIC = registerFont('500Medium_Italic');
 
 // prettier-ignore
 const DEFAULTS = {
-  directions: [[0, 0], [0, -1], [0, 1]],
+  directions: [[0, 0], [0, -1], [0, 1], [1, 0], [-1, 0]],
   family: MEDIUM,
   size: 22,
   color: COLORS.text,
@@ -33,7 +33,13 @@ const WATER = {family: ITALIC, color: COLORS.waterText, halo: COLORS.water};
 const GREEN = {family: ITALIC, color: COLORS.parkText};
 const MUTED = {color: COLORS.mutedText};
 const STREET = {halo: COLORS.white, padding: 4};
-const SEAT = {family: BOLD, symbol: 'dot', maxSymbolZoom: 10, padding: 3};
+const SEAT = {
+  family: BOLD,
+  symbol: 'dot',
+  maxSymbolZoom: 10,
+  padding: 2,
+  isEssential: true,
+};
 
 /**
  * Label kinds in descending priority. Lengths are pixels:
@@ -43,24 +49,26 @@ const SEAT = {family: BOLD, symbol: 'dot', maxSymbolZoom: 10, padding: 3};
  * - `spacing`: the least distance to a label of the same kind
  * - `minExtent`, `maxExtent`: the limits of the square root of the labelled area
  *
- * `directions` lead from the anchor to the text, in descending preference.
+ * `directions` lead from the anchor to the text, in descending preference. An
+ * `isEssential` label takes a poor position rather than none.
  */
 // prettier-ignore
 export const LABEL_STYLES = Object.fromEntries(Object.entries({
   capital: {...SEAT, size: 30, minZoom: 7, maxZoom: 14},
-  seat: {...SEAT, size: 26, minZoom: 7, maxZoom: 14},
+  majorTown: {...SEAT, size: 26, minZoom: 7, maxZoom: 14},
+  seat: {...SEAT, size: 24, minZoom: 8, maxZoom: 14},
   country: {size: 26, color: COLORS.mutedText, halo: COLORS.abroad, minZoom: 7, maxZoom: 9},
   foreignCity: {...MUTED, halo: COLORS.abroad, symbol: 'dot', minZoom: 8, maxZoom: 9},
   sea: {...WATER, size: 30, minZoom: 7, maxZoom: 9},
-  resort: {size: 24, symbol: 'dot', maxSymbolZoom: 10, padding: 6, minZoom: 9, maxZoom: 15},
+  guideTown: {size: 24, symbol: 'dot', maxSymbolZoom: 10, padding: 6, minZoom: 9, maxZoom: 15, isEssential: true},
   town: {size: 24, symbol: 'dot', maxSymbolZoom: 10, minZoom: 10, maxZoom: 15},
-  lake: {...WATER, size: 24, minZoom: 8, minExtent: 100},
+  lake: {...WATER, size: 24, minZoom: 9, minExtent: 80},
   bay: {...WATER, size: 24, minZoom: 10, minExtent: 100},
+  summit: {...MUTED, symbol: 'peak', minZoom: 10, spacing: 280},
   nationalPark: {...GREEN, size: 24, padding: 4, minZoom: 9, maxZoom: 12},
   airport: {...MUTED, minZoom: 11, maxZoom: 15, minExtent: 40},
-  summit: {...MUTED, symbol: 'peak', minZoom: 10, spacing: 280},
   roadNumber: {symbol: 'shield', halo: COLORS.sand, minZoom: 10, maxZoom: 14, repeatDistance: 800},
-  smallLake: {...WATER, halo: COLORS.land, directions: [[0, 1], [0, -1]], minZoom: 10, minExtent: 18, maxExtent: 100},
+  smallLake: {...WATER, halo: COLORS.land, directions: [[0, 1], [0, -1]], minZoom: 10, minExtent: 18, maxExtent: 80},
   village: {minZoom: 11, padding: 22},
   island: {...MUTED, family: ITALIC, minZoom: 11, minExtent: 22},
   river: {...WATER, halo: COLORS.land, minZoom: 10, repeatDistance: 900},

@@ -25,7 +25,7 @@ const ROADS = [
     plainWidths: {7: 3, 8: 4, 9: 5, 10: 6}, widths: {11: 5, 12: 6, 13: 7, 14: 9, 15: 12, 16: 18, 17: 26}},
 ].map(road => ({color: COLORS.white, casing: COLORS.casing, plainColor: COLORS.casing, ...road}));
 
-const CASING_WIDTH = 1.25;
+const CASING_WIDTH = 1.5;
 const FIRST_TUNNEL_ZOOM = 12;
 
 function getFirstZoom(widths) {
@@ -97,7 +97,8 @@ const LAYERS = [
   {kind: 'wall', stroke: COLORS.casing, widths: {16: 1.5, 17: 2}},
   {kind: 'cityWall', stroke: COLORS.wall, widths: {14: 2, 15: 3, 16: 5, 17: 7}},
   {kind: 'rail:tunnel', stroke: COLORS.casing, widths: {9: 1.5, 12: 2, 14: 3}, dash: [8, 6]},
-  {kind: 'rail', stroke: COLORS.rail, widths: {9: 1.5, 11: 2}, maxZoom: 11},
+  {kind: 'rail', stroke: COLORS.rail, widths: {9: 1.5, 11: 2, 13: 4, 15: 6}},
+  {kind: 'rail', stroke: COLORS.white, widths: {13: 2, 15: 3}, dash: [14, 14]},
   ...ROADS.flatMap(listTunnelLayers),
   {kind: 'track', stroke: COLORS.casing, widths: {13: 1.4, 14: 2, 16: 4}},
   {kind: 'trail', stroke: COLORS.trail, widths: {12: 1.4, 13: 1.8, 15: 2.4, 17: 3}, dash: [9, 5]},
@@ -108,8 +109,6 @@ const LAYERS = [
   ...ROADS.map(getCasingLayer),
   ...ROADS.map(getSurfaceLayer),
   {kind: 'steps', stroke: COLORS.wall, widths: {16: 4, 17: 7}, dash: [2, 4]},
-  {kind: 'rail', stroke: COLORS.rail, widths: {12: 2.5, 13: 4, 15: 6}},
-  {kind: 'rail', stroke: COLORS.white, widths: {13: 2, 15: 3}, dash: [14, 14]},
   {kind: 'cableCar', stroke: COLORS.mutedText, widths: {12: 1.5}},
   {kind: 'cableCar', stroke: COLORS.mutedText, widths: {12: 7}, dash: [3, 24]},
 ];

@@ -1,13 +1,19 @@
 import {OUTLINE} from '../outline.js';
 
 const CAPITAL_TOWN_ID = 'podgorica';
+// The towns that the lowest zoom names, in descending importance to a traveller.
+// prettier-ignore
+const MAJOR_TOWN_IDS = [
+  'budva', 'kotor', 'herceg-novi', 'bar', 'ulcinj', 'niksic', 'zabljak', 'kolasin',
+  'cetinje', 'tivat', 'pljevlja', 'bijelo-polje', 'berane',
+];
 // Larger than any overview tile; with the even-odd rule it inverts the rings inside it.
 const WORLD_RING = [0, 30, 40, 30, 40, 55, 0, 55, 0, 30];
 
 // In Montenegrin, as on the road signs.
 // prettier-ignore
 const CONTEXT_LABELS = [
-  ['sea', 'Jadransko more', 41.85, 18.1],
+  ['sea', 'Jadransko more', 41.75, 18.4],
   ['country', 'HRVATSKA', 43.42, 17.0],
   ['country', 'BOSNA I HERCEGOVINA', 43.55, 18.1],
   ['country', 'SRBIJA', 43.55, 20.55],
@@ -28,19 +34,21 @@ function getTownKind({id, isMunicipalSeat}) {
   if (id === CAPITAL_TOWN_ID) {
     return 'capital';
   }
-  return isMunicipalSeat ? 'seat' : 'resort';
+  if (MAJOR_TOWN_IDS.includes(id)) {
+    return 'majorTown';
+  }
+  return isMunicipalSeat ? 'seat' : 'guideTown';
 }
 
-/** The guide's `towns`, in descending importance, and the surroundings of the country. */
+/** The guide's `towns`, given in descending importance, and the surroundings of the country. */
 export function listBaseLabels(towns) {
-  return [
-    ...towns.map(town => ({
-      kind: getTownKind(town),
-      text: town.name,
-      points: [town],
-    })),
-    ...CONTEXT_LABELS,
-  ];
+  const townLabels = towns.map(town => ({
+    kind: getTownKind(town),
+    text: town.name,
+    points: [town],
+    importance: -MAJOR_TOWN_IDS.indexOf(town.id),
+  }));
+  return [...townLabels, ...CONTEXT_LABELS];
 }
 
 export function listBaseShapes({countryRings, landRings}) {

@@ -1,10 +1,16 @@
 import {LABEL_STYLES} from './labelStyles.js';
 import {generateLineLayouts} from './lineLabelLayouts.js';
-import {expandBox, getTilePath, listTilesInBox} from './mercator.js';
+import {
+  expandBox,
+  getTilePath,
+  listTilesInBox,
+  projectPoint,
+} from './mercator.js';
 import {generatePointLayouts} from './pointLabelLayouts.js';
 
 // Halos, accents and shields reach this far beyond a layout's boxes.
-const OVERHANG = 8;
+const OVERHANG = 6;
+const ANCHOR_CLEARANCE = 10;
 
 function isOverlapping(first, second) {
   return (
@@ -33,35 +39,73 @@ function comparePriority(first, second) {
   );
 }
 
-/**
- * Chooses the labels of one zoom for the whole map at once, so that a label is
- * the same on both sides of a tile edge. None overlaps another or reaches a
- * tile that is not in `tiles`.
- *
- * A label is `{kind, text, importance}` with either a `line` or alternative
- * `points`. The label of an area adds `extentAtZoomZero`.
- *
- * @returns {Map<string, object[]>} the layouts `{text, style, x, y, symbol, runs, boxes}` by tile path
- */
-export function placeLabels({labels, tiles, zoom}) {
+function listTilePaths(box, zoom) {
+  return listTilesInBox(box, zoom).map(getTilePath);
+}
+
+/** The tiles at `tileZoom` on which any part of a layout at `zoom` is drawn. */
+function listLayoutTilePaths({boxes}, zoom, tileZoom = zoom) {
+  const scale = 2 ** (tileZoom - zoom);
+  const tilePaths = boxes.flatMap(box =>
+    listTilePaths(
+      expandBox(box, OVERHANG).map(value => value * scale),
+      tileZoom,
+    ),
+  );
+  return [...new Set(tilePaths)];
+}
+
+/** Returns a predicate for the layouts that finer tiles would cover in part when `zoom` is enlarged. */
+function createTruncationTest(finerTiles, zoom) {
+  const finerTilePaths = new Set(finerTiles.map(getTilePath));
+  const finerZooms = [...new Set(finerTiles.map(tile => tile.zoom))];
+  return layout =>
+    finerZooms.some(finerZoom => {
+      const coverage = listLayoutTilePaths(layout, zoom, finerZoom).map(
+        tilePath => finerTilePaths.has(tilePath),
+      );
+      return coverage.includes(true) && coverage.includes(false);
+    });
+}
+
+/** Returns a predicate for the layouts that hide the position of another essential label. */
+function createOcclusionTest(labels, zoom) {
+  const anchors = labels
+    .filter(({kind}) => LABEL_STYLES[kind].isEssential)
+    .map(({text, points}) => {
+      const [x, y] = projectPoint(points[0], zoom);
+      return {text, box: expandBox([x, y, x, y], ANCHOR_CLEARANCE)};
+    });
+  return ({text, boxes: [textBox]}) =>
+    anchors.some(
+      anchor => anchor.text !== text && isOverlapping(anchor.box, textBox),
+    );
+}
+
+function createLayoutIndex(tiles, zoom) {
   const layoutsByTilePath = new Map(tiles.map(tile => [getTilePath(tile), []]));
-  const listTilePaths = box => listTilesInBox(box, zoom).map(getTilePath);
   const listLayouts = box =>
-    listTilePaths(box).flatMap(
+    listTilePaths(box, zoom).flatMap(
       tilePath => layoutsByTilePath.get(tilePath) ?? [],
     );
 
-  function isRepeated([x, y], text, style) {
-    const {repeatDistance, spacing = 0} = style;
-    const searchBox = expandBox(
-      [x, y, x, y],
-      Math.max(repeatDistance, spacing),
-    );
-    return listLayouts(searchBox).some(other => {
+  /** True on an existing tile, and far enough from the labels that this one would repeat. */
+  function isAnchorAllowed(
+    [x, y],
+    text,
+    {repeatDistance, spacing = 0, symbol},
+  ) {
+    const anchorBox = [x, y, x, y];
+    if (!layoutsByTilePath.has(listTilePaths(anchorBox, zoom)[0])) {
+      return false;
+    }
+    return !listLayouts(
+      expandBox(anchorBox, Math.max(repeatDistance, spacing)),
+    ).some(other => {
       const distance = Math.hypot(other.x - x, other.y - y);
       return (
         (other.text === text && distance < repeatDistance) ||
-        (other.style.symbol === style.symbol && distance < spacing)
+        (other.style.symbol === symbol && distance < spacing)
       );
     });
   }
@@ -77,11 +121,7 @@ export function placeLabels({labels, tiles, zoom}) {
   }
 
   function tryAddLayout(layout) {
-    const tilePaths = [
-      ...new Set(
-        layout.boxes.flatMap(box => listTilePaths(expandBox(box, OVERHANG))),
-      ),
-    ];
+    const tilePaths = listLayoutTilePaths(layout, zoom);
     const isClipped = tilePaths.some(
       tilePath => !layoutsByTilePath.has(tilePath),
     );
@@ -92,29 +132,53 @@ export function placeLabels({labels, tiles, zoom}) {
     return true;
   }
 
+  return {layoutsByTilePath, isAnchorAllowed, tryAddLayout};
+}
+
+/**
+ * Chooses the labels of one zoom for the whole map at once, so that a label is
+ * the same on both sides of a tile edge. None overlaps another or reaches a
+ * tile that is not in `tiles`. `finerTiles` are those that the app shows on top
+ * of `tiles` when it enlarges them.
+ *
+ * A label is `{kind, text, importance}` with either a `line` or alternative
+ * `points`. The label of an area adds `extentAtZoomZero`.
+ *
+ * @returns {Map<string, object[]>} the layouts `{text, style, x, y, symbol, runs, boxes}` by tile path
+ */
+export function placeLabels({labels, zoom, tiles, finerTiles = []}) {
   const visibleLabels = labels
     .filter(label => isVisibleAtZoom(label, zoom))
     .sort(comparePriority);
-  for (const label of visibleLabels) {
+  const layoutIndex = createLayoutIndex(tiles, zoom);
+  const isTruncated = createTruncationTest(finerTiles, zoom);
+  const isOccluding = createOcclusionTest(visibleLabels, zoom);
+
+  function* generateLayouts(label) {
+    const {text} = label;
     const style = LABEL_STYLES[label.kind];
-    const generateLayouts = label.line
-      ? generateLineLayouts
-      : generatePointLayouts;
     const isAnchorAllowed = anchor =>
-      layoutsByTilePath.has(listTilePaths([...anchor, ...anchor])[0]) &&
-      !isRepeated(anchor, label.text, style);
-    for (const layout of generateLayouts({
-      label,
-      style,
-      zoom,
-      isAnchorAllowed,
-    })) {
-      const isAdded = tryAddLayout({...layout, text: label.text, style});
+      layoutIndex.isAnchorAllowed(anchor, text, style);
+    const generate = label.line ? generateLineLayouts : generatePointLayouts;
+    const poorLayouts = [];
+    for (const geometry of generate({label, style, zoom, isAnchorAllowed})) {
+      const layout = {...geometry, text, style};
+      if (!isTruncated(layout) && !(style.isEssential && isOccluding(layout))) {
+        yield layout;
+      } else if (style.isEssential) {
+        poorLayouts.push(layout);
+      }
+    }
+    yield* poorLayouts;
+  }
+
+  for (const label of visibleLabels) {
+    for (const layout of generateLayouts(label)) {
       // Only a line repeats its label.
-      if (isAdded && !label.line) {
+      if (layoutIndex.tryAddLayout(layout) && !label.line) {
         break;
       }
     }
   }
-  return layoutsByTilePath;
+  return layoutIndex.layoutsByTilePath;
 }

@@ -41,7 +41,7 @@ const OLD_TOWN_BOXES = {
   perast: [18.6950, 42.4845, 18.7030, 42.4885],
   svetiStefan: [18.8895, 42.2545, 18.8935, 42.2568],
   stariBar: [19.1325, 42.0910, 19.1375, 42.0950],
-  ulcinj: [19.1990, 41.9235, 19.2035, 41.9275],
+  ulcinj: [19.1990, 41.9225, 19.2035, 41.9275],
 };
 
 function removeDuplicates(tiles) {
@@ -51,6 +51,10 @@ function removeDuplicates(tiles) {
 /** The tile itself and its eight neighbours. */
 function listAdjacentTiles(tile) {
   return listTilesInBox(expandBox(getTileBox(tile), 1), tile.zoom);
+}
+
+function getParentTile({zoom, x, y}) {
+  return {zoom: zoom - 1, x: Math.floor(x / 2), y: Math.floor(y / 2)};
 }
 
 /** Adds the tiles that lie between two of `tiles`, so that a town has no holes. */
@@ -77,6 +81,19 @@ function listPlaceTiles(places, zoom) {
   return closeGaps(removeDuplicates(tiles));
 }
 
+/** The tiles that the segment `[x, y, x, y]` crosses, and at most a few that it just misses. */
+function listSegmentTiles(segment, zoom) {
+  const [startX, startY, endX, endY] = segment;
+  if (Math.hypot(endX - startX, endY - startY) <= TILE_SIZE / 4) {
+    return listTilesInBox(getBoundingBox([segment]), zoom);
+  }
+  const middle = [(startX + endX) / 2, (startY + endY) / 2];
+  return [
+    ...listSegmentTiles([startX, startY, ...middle], zoom),
+    ...listSegmentTiles([...middle, endX, endY], zoom),
+  ];
+}
+
 /** Returns a predicate for the tiles at `zoom` that `rings` touch or enclose. */
 function createTileTest(rings, zoom) {
   const pixelRings = rings.map(ring =>
@@ -85,10 +102,12 @@ function createTileTest(rings, zoom) {
   const edgeTilePaths = new Set();
   for (const ring of pixelRings) {
     for (let index = 2; index < ring.length; index += 2) {
-      const edgeBox = getBoundingBox([ring.slice(index - 2, index + 2)]);
-      listTilesInBox(edgeBox, zoom).forEach(tile =>
-        edgeTilePaths.add(getTilePath(tile)),
-      );
+      for (const tile of listSegmentTiles(
+        ring.slice(index - 2, index + 2),
+        zoom,
+      )) {
+        edgeTilePaths.add(getTilePath(tile));
+      }
     }
   }
   return tile =>
@@ -99,70 +118,83 @@ function createTileTest(rings, zoom) {
     );
 }
 
-/** Returns a function from a tile at `zoom` to the ids of the regions that it touches. */
-function createRegionLookup(ringsByRegionId, zoom) {
-  const tileTests = Object.entries(ringsByRegionId).map(
-    ([regionId, rings]) => ({
-      regionId,
-      isTouching: createTileTest(rings, zoom),
-    }),
-  );
-  return tile =>
-    tileTests
-      .filter(({isTouching}) => isTouching(tile))
-      .map(({regionId}) => regionId);
+/** Returns a function from a tile to the ids of the regions whose packs hold it. */
+function createRegionLookup(ringsByRegionId) {
+  const regionIds = Object.keys(ringsByRegionId);
+  const tileTestsByZoom = new Map();
+
+  function listTouchedRegionIds(tile) {
+    if (!tileTestsByZoom.has(tile.zoom)) {
+      tileTestsByZoom.set(
+        tile.zoom,
+        regionIds.map(id => createTileTest(ringsByRegionId[id], tile.zoom)),
+      );
+    }
+    const tileTests = tileTestsByZoom.get(tile.zoom);
+    return regionIds.filter((_, index) => tileTests[index](tile));
+  }
+
+  return function listRegionIds(tile) {
+    if (tile.zoom <= COUNTRY_MAX_ZOOM) {
+      return regionIds;
+    }
+    const touchedRegionIds = listTouchedRegionIds(tile);
+    if (touchedRegionIds.length > 0) {
+      return touchedRegionIds;
+    }
+    // The sea, Lake Skadar and a strip abroad belong to no municipality.
+    return tile.zoom > REGION_MAX_ZOOM
+      ? listRegionIds(getParentTile(tile))
+      : [...new Set(listAdjacentTiles(tile).flatMap(listTouchedRegionIds))];
+  };
 }
 
-function planZoom({zoom, ringsByRegionId, places}) {
-  const countryTiles = () =>
-    listTilesInBox(
-      expandBox(
-        projectBox(getBoundingBox(OUTLINE.montenegro), zoom),
-        COUNTRY_MARGIN,
-      ),
-      zoom,
-    );
-  if (zoom <= COUNTRY_MAX_ZOOM) {
-    const regionIds = Object.keys(ringsByRegionId);
-    return countryTiles().map(tile => ({...tile, regionIds}));
-  }
-
-  let tiles;
+function listCandidateTiles(zoom, places) {
   if (zoom <= REGION_MAX_ZOOM) {
-    tiles = countryTiles();
-  } else if (zoom < OLD_TOWN_ZOOM) {
-    tiles = listPlaceTiles(places, zoom);
-  } else {
-    tiles = removeDuplicates(
-      Object.values(OLD_TOWN_BOXES).flatMap(box =>
-        listTilesInBox(projectBox(box, zoom), zoom),
-      ),
-    );
+    const countryBox = projectBox(getBoundingBox(OUTLINE.montenegro), zoom);
+    return listTilesInBox(expandBox(countryBox, COUNTRY_MARGIN), zoom);
   }
-
-  const listRegionIds = createRegionLookup(ringsByRegionId, zoom);
-  return tiles
-    .map(tile => {
-      // A tile at sea or abroad goes with the regions next to it.
-      const ownRegionIds = listRegionIds(tile);
-      const regionIds =
-        ownRegionIds.length > 0
-          ? ownRegionIds
-          : [...new Set(listAdjacentTiles(tile).flatMap(listRegionIds))];
-      return {...tile, regionIds};
-    })
-    .filter(tile => tile.regionIds.length > 0);
+  if (zoom < OLD_TOWN_ZOOM) {
+    return listPlaceTiles(places, zoom);
+  }
+  return removeDuplicates(
+    Object.values(OLD_TOWN_BOXES).flatMap(box =>
+      listTilesInBox(projectBox(box, zoom), zoom),
+    ),
+  );
 }
 
 /**
- * Decides which tiles exist and which packs hold each.
- *
- * @returns {Map<number, {zoom: number, x: number, y: number, regionIds: string[]}[]>} the tiles by zoom
+ * Decides which tiles exist and which packs hold each. Returns `{zoom, tiles,
+ * finerTiles}` for each zoom, where a tile is `{zoom, x, y, regionIds}` and
+ * `finerTiles` are the next level's if `zoom` ends a level of detail.
  */
-export function planCoverage({maxZoom, ringsByRegionId, places}) {
-  const tilesByZoom = new Map();
-  for (let zoom = MIN_ZOOM; zoom <= maxZoom; zoom += 1) {
-    tilesByZoom.set(zoom, planZoom({zoom, ringsByRegionId, places}));
+export function planCoverage({nativeZooms, ringsByRegionId, places}) {
+  const listRegionIds = createRegionLookup(ringsByRegionId);
+  const zooms = Array.from(
+    {length: nativeZooms.at(-1) - MIN_ZOOM + 1},
+    (_, index) => MIN_ZOOM + index,
+  );
+  const allTiles = zooms
+    .flatMap(zoom => listCandidateTiles(zoom, places))
+    .map(tile => ({...tile, regionIds: listRegionIds(tile)}))
+    .filter(tile => tile.regionIds.length > 0);
+
+  function listFinerTiles(zoom) {
+    // What covers the first level depends on the installed packs, so no label can avoid its edge.
+    if (zoom === COUNTRY_MAX_ZOOM || !nativeZooms.includes(zoom)) {
+      return [];
+    }
+    const nextNativeZoom =
+      nativeZooms.find(nativeZoom => nativeZoom > zoom) ?? zoom;
+    return allTiles.filter(
+      tile => tile.zoom > zoom && tile.zoom <= nextNativeZoom,
+    );
   }
-  return tilesByZoom;
+
+  return zooms.map(zoom => ({
+    zoom,
+    tiles: allTiles.filter(tile => tile.zoom === zoom),
+    finerTiles: listFinerTiles(zoom),
+  }));
 }
