@@ -2,7 +2,7 @@ import {readFileSync} from 'node:fs';
 import {isPointInRings} from './osm/geometry.js';
 
 const METERS_PER_DEGREE = 111195;
-// The outline is simplified and omits islets, and many peaks stand on the border.
+// The outline is simplified, and many peaks stand on the border.
 const TOLERANCE_METERS = 1000;
 
 /**
@@ -36,7 +36,7 @@ function isNearRing({lat, lon}, ring) {
   return false;
 }
 
-/** True on Montenegro's land and lakes, and within `TOLERANCE_METERS` of them. */
+/** True on Montenegro's land, lakes and inshore waters, and within `TOLERANCE_METERS` of them. */
 export function isInMontenegro(point) {
   return (
     isPointInRings(point, OUTLINE.montenegro) ||
