@@ -22,6 +22,8 @@ async function bundleApp({
   const options = {
     '--platform': platform,
     '--dev': 'false',
+    // As in a native release build, where hermesc makes minification redundant.
+    '--minify': 'false',
     '--entry-file': entryFile,
     '--config': metroConfigPath,
     '--bundle-output': bundlePath,
