@@ -43,7 +43,9 @@ export function createApiClient({baseUrl, timeoutMs = REQUEST_TIMEOUT_MS}) {
       const status = error.response?.status;
       throw new ApiError(
         `request to url=${config.url} failed: ${error.message}`,
-        status >= 300 ? {code: 'http', status} : {code: 'network'},
+        status >= 300
+          ? {code: 'http', status, serverCode: error.response.data?.code}
+          : {code: 'network'},
       );
     }
   }
