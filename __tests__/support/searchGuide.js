@@ -86,6 +86,6 @@ export const SEARCH_GUIDE = buildGuide({
     buildService('exchange', 'exchange_office', 'Florin', 'kotor', 0.4),
     buildService('other', 'car_rental', 'Red Car', 'kotor', 0.1),
     buildService('other', 'parking', 'Lower Lot', 'cetinje', 32),
-    buildService('other', 'parking', 'Harbour Lot', 'kotor', 0.1),
+    buildService('other', 'parking', 'Motor Repair Lot', 'kotor', 0.1),
   ],
 });

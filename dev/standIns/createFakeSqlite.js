@@ -34,7 +34,8 @@ function runStatement(engine, sql, parameters) {
 
 /**
  * The callback API of react-native-sqlite-storage on sql.js: `openDatabase`,
- * `deleteDatabase`, and a connection's `executeSql` and `close`.
+ * `deleteDatabase`, and a connection's `executeSql`, `readTransaction` (of one
+ * statement) and `close`.
  *
  * `databases` maps a name to the committed bytes, so passing the same map again
  * simulates a restart, and replacing an entry damages that file, even while it
@@ -107,21 +108,37 @@ export function createFakeSqlite({
 
   function createHandle(name) {
     let pendingStatementCount = 0;
+
+    function executeSql(sql, parameters, onSuccess, onError) {
+      // The library never answers a statement on a closed database.
+      if (!connections.has(name)) {
+        return;
+      }
+      pendingStatementCount += 1;
+      runAsynchronously(
+        () => {
+          pendingStatementCount -= 1;
+          return executeStatement(name, sql, parameters);
+        },
+        onSuccess,
+        onError,
+      );
+    }
+
     return {
-      executeSql(sql, parameters, onSuccess, onError) {
-        // The library never answers a statement on a closed database.
-        if (!connections.has(name)) {
-          return;
-        }
-        pendingStatementCount += 1;
-        runAsynchronously(
-          () => {
-            pendingStatementCount -= 1;
-            return executeStatement(name, sql, parameters);
-          },
-          onSuccess,
-          onError,
-        );
+      executeSql,
+
+      readTransaction(queueStatement, onError) {
+        const transaction = {
+          executeSql: (sql, parameters, onSuccess) =>
+            executeSql(
+              sql,
+              parameters,
+              result => onSuccess(transaction, result),
+              onError,
+            ),
+        };
+        queueStatement(transaction);
       },
 
       close(onSuccess, onError) {

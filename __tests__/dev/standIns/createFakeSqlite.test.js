@@ -10,7 +10,7 @@ async function openTestDatabase(databases = new Map()) {
 it('binds the parameters of a SELECT as text', async () => {
   const database = await openTestDatabase();
   expect(
-    await database.executeSql('SELECT ? AS number, ? AS absent', [5, null]),
+    await database.selectRows('SELECT ? AS number, ? AS absent', [5, null]),
   ).toEqual([{number: '5', absent: ''}]);
 });
 
@@ -18,7 +18,7 @@ it('refuses more than 999 parameters', async () => {
   const database = await openTestDatabase();
   const parameters = Array(1000).fill(1);
   await expect(
-    database.executeSql(
+    database.selectRows(
       `SELECT 1 IN (${parameters.map(() => '?')})`,
       parameters,
     ),
@@ -34,7 +34,7 @@ it('loses an uncommitted transaction on a restart', async () => {
   await database.executeSql('INSERT INTO items VALUES (?)', [2]);
 
   const restartedDatabase = await openTestDatabase(databases);
-  expect(await restartedDatabase.executeSql('SELECT value FROM items')).toEqual(
+  expect(await restartedDatabase.selectRows('SELECT value FROM items')).toEqual(
     [{value: 1}],
   );
 });

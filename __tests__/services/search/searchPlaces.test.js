@@ -41,6 +41,13 @@ describe('names', () => {
     ]);
   });
 
+  it('puts an exact word before a famous name one typo away', async () => {
+    expect((await search('motor')).slice(0, 2)).toEqual([
+      'Motor Repair Lot',
+      'Kotor',
+    ]);
+  });
+
   it('orders the branches of a chain by distance, whatever generic words they add', async () => {
     expect(await searchFirst('lavanda', TOWNS.kotor)).toBe('Apoteka Lavanda');
     expect(await searchFirst('lavanda', TOWNS['herceg-novi'])).toBe('Lavanda');
@@ -86,6 +93,7 @@ describe('kinds', () => {
     ['банкомат в Которе', ['Coin']],
     ['где снять деньги в Будве', ['Ducat']],
     ['аптека в Херцег-Нови', ['Lavanda']],
+    ['apoteka u Kotoru', ['Apoteka Lavanda']],
     ['аптека бар', ['Kamilica']],
     ['бары Котора', ['Anchor']],
     ['кафе с wifi', ["Mira's 100% Coffee"]],

@@ -8,13 +8,13 @@ const TOKEN_UPPER_BOUND = '{';
 
 /** Reads everything that the app keeps in memory. Rejects for an outdated or incomplete database. */
 export async function readCollections(database) {
-  const [metadata] = await database.executeSql('SELECT * FROM metadata');
+  const [metadata] = await database.selectRows('SELECT * FROM metadata');
   if (metadata?.schema_version !== DATABASE_SCHEMA_VERSION) {
     throw new Error(
       `schema_version=${metadata?.schema_version}, expected ${DATABASE_SCHEMA_VERSION}`,
     );
   }
-  const pages = await database.executeSql(
+  const pages = await database.selectRows(
     'SELECT collection, records_json FROM pages ORDER BY page_index',
   );
   if (pages.length !== metadata.page_count) {
@@ -49,7 +49,7 @@ export async function readCollections(database) {
 /** The `{token, postings}` of every token that starts with `prefix` (unless null) or is in `tokens`. */
 export async function findPostings(database, {prefix, tokens}) {
   const boundTokens = tokens.slice(0, MAX_TOKENS_PER_QUERY);
-  const rows = await database.executeSql(
+  const rows = await database.selectRows(
     `SELECT token, postings_json FROM search_tokens
      WHERE (token >= ? AND token < ?) OR token IN (${boundTokens
        .map(() => '?')
@@ -68,8 +68,8 @@ export async function findPostings(database, {prefix, tokens}) {
 /** The full place with its photos, and its reviews newest first. */
 export async function readPlace(database, id) {
   const [placeRows, reviewRows] = await Promise.all([
-    database.executeSql('SELECT place_json FROM places WHERE id = ?', [id]),
-    database.executeSql('SELECT review_json FROM reviews WHERE place_id = ?', [
+    database.selectRows('SELECT place_json FROM places WHERE id = ?', [id]),
+    database.selectRows('SELECT review_json FROM reviews WHERE place_id = ?', [
       id,
     ]),
   ]);

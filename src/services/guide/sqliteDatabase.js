@@ -30,23 +30,39 @@ export async function openDatabase(sqlite, name) {
   let isClosed = false;
   let lastStatementPromise = Promise.resolve();
 
+  function callConnection(callNative) {
+    // The library would never answer.
+    if (isClosed) {
+      return Promise.reject(new Error(`database name=${name} is closed`));
+    }
+    lastStatementPromise = new Promise((resolve, reject) =>
+      callNative(resolve, cause =>
+        reject(toError(`SQL on database name=${name}`, cause)),
+      ),
+    );
+    return lastStatementPromise;
+  }
+
   return {
-    /** Resolves to the rows. Android binds the parameters of a SELECT as text. */
-    executeSql(sql, parameters = []) {
-      // The library would never answer.
-      if (isClosed) {
-        return Promise.reject(new Error(`database name=${name} is closed`));
-      }
-      lastStatementPromise = new Promise((resolve, reject) =>
-        connection.executeSql(
-          sql,
-          parameters,
-          result => resolve(result.rows.raw()),
-          cause => reject(toError(`SQL on database name=${name}`, cause)),
+    executeSql: (sql, parameters = []) =>
+      callConnection((onSuccess, onError) =>
+        connection.executeSql(sql, parameters, onSuccess, onError),
+      ),
+
+    /**
+     * Android binds the parameters as text. It also closes a database that it
+     * finds damaged, after which only a transaction still reports its failure.
+     */
+    selectRows: (sql, parameters = []) =>
+      callConnection((onSuccess, onError) =>
+        connection.readTransaction(
+          transaction =>
+            transaction.executeSql(sql, parameters, (_, result) =>
+              onSuccess(result.rows.raw()),
+            ),
+          onError,
         ),
-      );
-      return lastStatementPromise;
-    },
+      ),
 
     /** Never rejects: a connection that fails to close is replaced by the next deletion. */
     async close() {

@@ -97,7 +97,7 @@ async function writePlaces(database, guide, indexBuilder) {
 }
 
 async function writeNameOrder(database, collection, sortColumn) {
-  const rows = await database.executeSql(
+  const rows = await database.selectRows(
     `SELECT place_index FROM places ORDER BY ${sortColumn}, place_index`,
   );
   await insertPage(

@@ -7,8 +7,9 @@ const MIN_PREFIX_LENGTH = 3;
 /**
  * Recognises the phrases of a small vocabulary (kinds or towns) in a query.
  * Each of `entries` has `phrases`, an array of arrays of keys.
+ * `listForms(key)` gives the other grammatical forms of a key.
  */
-export function createPhraseMatcher(entries) {
+export function createPhraseMatcher(entries, listForms) {
   const phrasesByKey = new Map();
   const typoDictionary = [];
   entries.forEach(entry =>
@@ -53,7 +54,7 @@ export function createPhraseMatcher(entries) {
     matchWord(word) {
       const qualities = findTypos(typoDictionary, word);
       // Kinds and towns are usually typed inflected, so that is nearly exact.
-      word.inflections
+      listForms(word.key)
         .filter(key => phrasesByKey.has(key))
         .forEach(key => qualities.set(key, MATCH_QUALITY.SYNONYM));
       phrasesByKey.forEach((_, key) => {

@@ -1,4 +1,5 @@
 import {createPhraseMatcher} from './createPhraseMatcher';
+import {listInflections, listNameForms} from './listInflections';
 import {matchNames} from './matchNames';
 import {KINDS, parsePhrases} from './vocabulary/vocabulary';
 
@@ -11,9 +12,10 @@ function getTownPhrases({name, nameRu, nameEn, aliases}) {
 
 /** Finds what each word of a query may refer to: names, kinds and towns. */
 export function createWordLookup({towns, nameIndex}) {
-  const kindMatcher = createPhraseMatcher(KINDS);
+  const kindMatcher = createPhraseMatcher(KINDS, listInflections);
   const townMatcher = createPhraseMatcher(
     towns.map(town => ({...town, phrases: getTownPhrases(town)})),
+    listNameForms,
   );
   let cachedWords = [];
 

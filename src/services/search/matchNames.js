@@ -1,3 +1,4 @@
+import {listNameForms} from './listInflections';
 import {MATCH_QUALITY} from './matchQuality';
 import {findTypos} from './typoDictionary';
 import {listSynonyms} from './vocabulary/vocabulary';
@@ -8,7 +9,9 @@ function listAlternatives(word, typoDictionary) {
     return new Map([[word.key, MATCH_QUALITY.EXACT]]);
   }
   const qualities = findTypos(typoDictionary, word);
-  word.inflections.forEach(key => qualities.set(key, MATCH_QUALITY.INFLECTION));
+  listNameForms(word.key).forEach(key =>
+    qualities.set(key, MATCH_QUALITY.INFLECTION),
+  );
   listSynonyms(word.key).forEach(key =>
     qualities.set(key, MATCH_QUALITY.SYNONYM),
   );

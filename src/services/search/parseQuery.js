@@ -1,4 +1,3 @@
-import {listInflections} from './listInflections';
 import {
   getLiteralKey,
   normalizeSearchText,
@@ -13,7 +12,7 @@ const MAX_WORD_COUNT = 10;
 
 const MIN_PART_LENGTH = 2;
 
-/** The query's words as `{text, key, literalKey, inflections, isLast, isFiller}`. */
+/** The query's words as `{text, key, literalKey, isLast, isFiller}`. */
 export function parseQuery(query) {
   const words = splitIntoWords(query.slice(0, MAX_QUERY_LENGTH))
     .map(text => ({text, key: normalizeSearchText(text)}))
@@ -24,7 +23,6 @@ export function parseQuery(query) {
   return words.map((word, index) => ({
     ...word,
     literalKey: getLiteralKey(word.text),
-    inflections: listInflections(word.key),
     isLast: index === words.length - 1,
     isFiller: !hasOnlyFillers && isFillerKey(word.key),
   }));

@@ -139,10 +139,15 @@ export function scoreByName(words, places) {
     .map(placeIndex => scorePlace(words, places[placeIndex], placeIndex))
     .filter(result => result !== null);
 
-  // A correctly spelt query may still be a slip for a famous name, but not for any other.
-  return results.some(result => result.penalty === 0)
-    ? results.filter(
-        result => !result.hasTypo || places[result.placeIndex].prominence >= 2,
-      )
-    : results;
+  if (!results.some(result => result.penalty === 0)) {
+    return results;
+  }
+  // A query that spells a name may still be a slip for a famous one, but for no other.
+  return results
+    .filter(
+      result => !result.hasTypo || places[result.placeIndex].prominence >= 2,
+    )
+    .map(result =>
+      result.hasTypo ? {...result, score: Math.min(result.score, -1)} : result,
+    );
 }
