@@ -413,7 +413,9 @@ components:
         lat: {type: number}
         lon: {type: number}
         townId: {$ref: '#/components/schemas/Slug'}
-        address: {type: string}
+        address:
+          type: string
+          description: Street and village or suburb, without the town. May be empty.
         phone: {type: string, nullable: true, description: One number.}
         website: {type: string, nullable: true, pattern: '^https?://'}
         hours: {type: string, nullable: true, description: The source text.}
@@ -451,32 +453,37 @@ components:
         seasons:
           description: Disjoint date ranges. A date in no season has unknown hours.
           type: array
-          items:
-            type: object
-            required: [start, end, days]
-            properties:
-              start:
-                {
-                  type: string,
-                  pattern: '^\d\d-\d\d$',
-                  description: 'MM-DD, inclusive.',
-                }
-              end:
-                {
-                  type: string,
-                  pattern: '^\d\d-\d\d$',
-                  description: Inclusive and not before `start`.,
-                }
-              days:
-                description: Monday to Sunday.
-                type: array
-                minItems: 7
-                maxItems: 7
-                items: {$ref: '#/components/schemas/OpeningIntervals'}
-              holiday:
-                description: Replaces the weekday on a state holiday. Absent when the hours have no such rule.
-                allOf:
-                  - $ref: '#/components/schemas/OpeningIntervals'
+          items: {$ref: '#/components/schemas/OpeningSeason'}
+        uncertainSeasons:
+          description: |
+            Disjoint date ranges whose intervals are the parts of a day with
+            unknown hours, such as the night after the open end of `08:00-22:00+`.
+            An interval of `seasons` takes precedence. Absent when there are none.
+          type: array
+          minItems: 1
+          items: {$ref: '#/components/schemas/OpeningSeason'}
+    OpeningSeason:
+      type: object
+      required: [start, end, days]
+      properties:
+        start:
+          type: string
+          pattern: '^\d\d-\d\d$'
+          description: MM-DD, inclusive.
+        end:
+          type: string
+          pattern: '^\d\d-\d\d$'
+          description: Inclusive and not before `start`.
+        days:
+          description: Monday to Sunday.
+          type: array
+          minItems: 7
+          maxItems: 7
+          items: {$ref: '#/components/schemas/OpeningIntervals'}
+        holiday:
+          description: Replaces the weekday on a state holiday. Absent when the hours have no such rule.
+          allOf:
+            - $ref: '#/components/schemas/OpeningIntervals'
     OpeningIntervals:
       description: |
         Ascending `[openMinute, closeMinute]` pairs counted from the day's

@@ -102,6 +102,15 @@ test('the committed content, with a venue, a review and a photo, conforms to the
   assert.deepEqual(validateGuide((await publishBundle()).guide), []);
 });
 
+test('a schedule with uncertain hours conforms to the Guide schema', async () => {
+  await insertCafe({hours: '08:00-22:00+'});
+
+  const {guide, cafe} = await publishBundle();
+
+  assert.equal(cafe.openingSchedule.uncertainSeasons.length, 1);
+  assert.deepEqual(validateGuide(guide), []);
+});
+
 test('a database without places is refused', async t => {
   await importTestContent(t, pool, {sights: []});
 
