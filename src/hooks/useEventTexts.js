@@ -8,7 +8,9 @@ export function useEventTexts(event) {
   const approximateDate = getLocalized(event, 'approximateDate');
   return {
     isApproximate: approximateDate !== null,
-    dates: approximateDate ?? formatDayRange(event.startDate, event.endDate),
+    dates: approximateDate
+      ? approximateDate[0].toUpperCase() + approximateDate.slice(1)
+      : formatDayRange(event.startDate, event.endDate),
     location: townName ?? (event.town || t('events.nationwide')),
   };
 }

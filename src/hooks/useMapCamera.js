@@ -7,6 +7,8 @@ import {useOrigin} from './useOrigin';
 
 const COUNTRY_VIEW = {centre: {lat: 42.65, lon: 19.39}, zoom: 8};
 const STREET_ZOOM = 16;
+const BUILDING_ZOOM = 17;
+const AREA_ZOOM = 13;
 const ANIMATION_DURATION_MS = 350;
 
 /** The camera of the Map tab. It is kept in state because the map view is unmounted while out of focus. */
@@ -16,10 +18,11 @@ export function useMapCamera({packs, target}) {
   const isMotionReduced = useReducedMotion();
   const origin = useOrigin();
   // Overview packs have no streets to zoom in on.
-  const closeZoom =
+  const maxSharpZoom =
     packs.length === 0
-      ? STREET_ZOOM
-      : Math.min(STREET_ZOOM, Math.max(...packs.map(pack => pack.maxZoom)) + 1);
+      ? MAX_ZOOM
+      : Math.max(...packs.map(pack => pack.maxZoom)) + 1;
+  const closeZoom = Math.min(STREET_ZOOM, maxSharpZoom);
 
   const [region, setRegion] = useState(() =>
     origin && isInMontenegroBbox(origin)
@@ -31,7 +34,13 @@ export function useMapCamera({packs, target}) {
   const [shownTarget, setShownTarget] = useState();
   if (target && target !== shownTarget) {
     setShownTarget(target);
-    setRegion(createRegion(target, closeZoom, windowSize));
+    setRegion(
+      createRegion(
+        target,
+        Math.min(target.isArea ? AREA_ZOOM : BUILDING_ZOOM, maxSharpZoom),
+        windowSize,
+      ),
+    );
   }
 
   function moveCamera(point, zoom) {

@@ -2,6 +2,21 @@ import {StackActions, useNavigation} from '@react-navigation/native';
 import {useMemo} from 'react';
 import {ROUTES} from '../navigation/routeNames';
 
+// The map shows these with their surroundings, not at street level.
+const AREA_SUBCATEGORIES = [
+  'bay',
+  'canyon',
+  'lake',
+  'national_park',
+  'nature_reserve',
+  'peak',
+  'river',
+  'scenic_route',
+  'settlement',
+  'town',
+  'valley',
+];
+
 export function usePlaceNavigation() {
   const navigation = useNavigation();
   return useMemo(
@@ -9,14 +24,21 @@ export function usePlaceNavigation() {
       openPlace: place =>
         navigation.navigate(ROUTES.placeDetail, {placeId: place.id}),
       editNote: place => navigation.navigate(ROUTES.noteEditor, {place}),
-      /** `target` is `{lat, lon}`, with the `placeId` to select where there is one. */
-      showOnMap: target =>
+      /** Takes a place, or a bare `{lat, lon}` for somewhere in a town. */
+      showOnMap({id, subcategory, lat, lon}) {
+        const target = {
+          placeId: id,
+          lat,
+          lon,
+          isArea: !subcategory || AREA_SUBCATEGORIES.includes(subcategory),
+        };
         navigation.dispatch(
           StackActions.popTo(ROUTES.tabs, {
             screen: ROUTES.map,
             params: {target},
           }),
-        ),
+        );
+      },
     }),
     [navigation],
   );

@@ -38,7 +38,7 @@ export function EventDetailScreen({route}) {
   const mapAction = {
     icon: 'map-marker-radius',
     label: t('detail.showOnMap'),
-    onPress: () => showOnMap({lat, lon, placeId: place?.id}),
+    onPress: () => showOnMap(place ?? {lat, lon}),
   };
 
   return (
@@ -49,6 +49,7 @@ export function EventDetailScreen({route}) {
           photoPath={placeDetail?.photoPaths[0]}
         />
       }
+      hasPhoto={Boolean(place?.thumbnailPath)}
       badges={<Badge {...getEventBadge(event, t)} tone="onPhoto" />}
       title={getLocalized(event, 'title')}
       subtitle={location}

@@ -85,6 +85,7 @@ export function PlaceDetailScreen({navigation, route}) {
           photoPath={photos[0]?.path ?? place.thumbnailPath}
         />
       }
+      hasPhoto={place.thumbnailPath !== null}
       pictureAction={photos.length > 0 ? galleryAction : undefined}
       badges={
         <>
@@ -109,7 +110,7 @@ export function PlaceDetailScreen({navigation, route}) {
         {
           icon: 'map-marker-radius',
           label: t('detail.showOnMap'),
-          onPress: () => showOnMap({lat: place.lat, lon: place.lon, placeId}),
+          onPress: () => showOnMap(place),
         },
         {
           icon: 'pencil',

@@ -46,7 +46,7 @@ export function SavedScreen({navigation}) {
     place =>
       guide.getState().placesById.has(place.id)
         ? openPlace(place)
-        : showOnMap({lat: place.lat, lon: place.lon}),
+        : showOnMap(place),
     [guide, openPlace, showOnMap],
   );
 

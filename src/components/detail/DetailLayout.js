@@ -18,7 +18,8 @@ import {Touchable} from '../common/Touchable';
 import {ShadedCaption} from '../places/ShadedCaption';
 import {fixedColors} from '../../theme/colors';
 
-const PICTURE_HEIGHT_RATIO = 0.4;
+const PHOTO_HEIGHT_RATIO = 0.42;
+const ILLUSTRATION_HEIGHT_RATIO = 0.32;
 const TOP_BAR_HEIGHT = MIN_TOUCH_SIZE + 2 * CARD_GAP;
 const TOP_BAR_FADE_DISTANCE = 60;
 
@@ -33,7 +34,7 @@ function TopBar({title, action, opacity}) {
       <Gradient
         startColor={fixedColors.photoShade}
         endColor={fixedColors.photoShade}
-        startOpacity={0.5}
+        startOpacity={0.4}
         endOpacity={0}
         isVertical
       />
@@ -64,6 +65,7 @@ function TopBar({title, action, opacity}) {
 /** The page of a place or an event: a picture with the title on it, blocks, and fixed `actions`. */
 export function DetailLayout({
   picture,
+  hasPhoto,
   pictureAction,
   badges,
   title,
@@ -75,7 +77,9 @@ export function DetailLayout({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const pictureHeight =
-    insets.top + useWindowDimensions().height * PICTURE_HEIGHT_RATIO;
+    insets.top +
+    useWindowDimensions().height *
+      (hasPhoto ? PHOTO_HEIGHT_RATIO : ILLUSTRATION_HEIGHT_RATIO);
   const [scrollOffset] = useState(() => new Animated.Value(0));
   const fadeEnd = pictureHeight - insets.top - TOP_BAR_HEIGHT - 30;
   const topBarOpacity = scrollOffset.interpolate({

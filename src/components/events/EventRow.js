@@ -50,12 +50,9 @@ export const EventRow = memo(function EventRow({event, month, onPress}) {
           {getLocalized(event, 'title')}
         </AppText>
         <AppText variant="metadata" color="textMuted">
-          {joinParts(
-            dates,
-            location,
-            direction?.distance,
-            isPast && t('events.past'),
-          )}
+          {joinParts(dates, isPast && t('events.past'))}
+          {'\n'}
+          {joinParts(location, direction?.distance)}
         </AppText>
         <Badge {...getEventBadge(event, t)} />
       </View>

@@ -1,12 +1,13 @@
 import React from 'react';
 import {useLocale} from '../../context/LocaleContext';
-import {useServices} from '../../context/ServicesContext';
+import {useServices, useServiceState} from '../../context/ServicesContext';
+import {useEnableLocation} from '../../hooks/useEnableLocation';
 import {useDevicePosition, useLastKnownTime} from '../../hooks/useOrigin';
 import {getDistanceKm} from '../../services/location/geometry';
 import {toCoordinate} from '../../services/map/viewport';
 import {fixedColors} from '../../theme/colors';
+import {Button} from '../common/Button';
 import {TaskCard} from '../common/TaskCard';
-import {LocationNotice} from '../places/LocationNotice';
 
 export function MeasurementLine({point}) {
   const {Polyline} = useServices().maps;
@@ -27,15 +28,30 @@ export function MeasurementCard({point}) {
   const {t, formatDistance} = useLocale();
   const position = useDevicePosition();
   const isLastKnown = useLastKnownTime() !== null;
+  const isGranted = useServiceState(
+    'location',
+    location => location.permission === 'granted',
+  );
+  const enableLocation = useEnableLocation();
 
   if (!position) {
     return (
       <TaskCard
         icon="ruler"
         title={t('map.measure')}
-        status={t('map.measureNeedsPosition')}>
-        <LocationNotice />
-      </TaskCard>
+        status={t(
+          isGranted ? 'map.measureAwaitsPosition' : 'map.measureNeedsLocation',
+        )}
+        controls={
+          !isGranted && (
+            <Button
+              label={t('location.turnOn')}
+              isCompact
+              onPress={enableLocation}
+            />
+          )
+        }
+      />
     );
   }
   if (!point) {

@@ -23,6 +23,13 @@ function listSpannedMonths({startDate, endDate}) {
   return months;
 }
 
+/** A customary period sorts by its middle, so that a long one does not precede the dated events. */
+function getSortTime({startDate, endDate, approximateDateEn}) {
+  return approximateDateEn === null
+    ? Date.parse(startDate)
+    : (Date.parse(startDate) + Date.parse(endDate)) / 2;
+}
+
 /**
  * Groups events under each `YYYY-MM` month that they span, in date order. The
  * guide repeats its events for several years, so the list ends twelve months
@@ -37,7 +44,7 @@ export function listEventsByMonth({events, filterId, showPast, today}) {
     .filter(
       event => event.endDate >= firstDate && FILTER_PREDICATES[filterId](event),
     )
-    .sort((a, b) => Date.parse(a.startDate) - Date.parse(b.startDate));
+    .sort((a, b) => getSortTime(a) - getSortTime(b));
   for (const event of matchingEvents) {
     for (const month of listSpannedMonths(event)) {
       if (month >= getMonth(firstDate) && month <= lastMonth) {

@@ -1,7 +1,8 @@
 import Supercluster from 'supercluster';
 
 export const MAX_MARKER_COUNT = 200;
-const CLUSTER_RADIUS_DP = 46;
+// Fewer, wider clusters leave the town names readable on a view of the country.
+const getClusterRadiusDp = zoom => (zoom < 11 ? 72 : 46);
 // Markers are mounted a little beyond the screen, so that a short pan shows no empty edge.
 const VIEWPORT_MARGIN = 0.15;
 
@@ -33,7 +34,7 @@ export function createMarkerIndex(places) {
       const options = {
         minZoom: zoom,
         maxZoom: zoom,
-        radius: CLUSTER_RADIUS_DP,
+        radius: getClusterRadiusDp(zoom),
         extent: 256,
       };
       clusterersByZoom.set(zoom, new Supercluster(options).load(features));
