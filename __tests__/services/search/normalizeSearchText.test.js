@@ -8,6 +8,7 @@ it.each([
   ['Herceg', 'Херцег', 'Khertseg'],
   ['Rijeka', 'Риека', 'Река'],
   ['Чёрное', 'Черное', 'Chyornoye'],
+  ['Stefan', 'Stephan', 'Стефан'],
   ['Bella', 'Белла', 'BELA'],
 ])('gives every spelling of %s one key', (...spellings) => {
   expect(new Set(spellings.map(normalizeSearchText)).size).toBe(1);

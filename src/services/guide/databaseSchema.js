@@ -3,7 +3,7 @@
  * change to what is stored: the tables, the summaries, the name order, or the
  * search keys and shares, which depend on the vocabulary.
  */
-export const DATABASE_SCHEMA_VERSION = 3;
+export const DATABASE_SCHEMA_VERSION = 4;
 
 export const CREATE_TABLE_STATEMENTS = [
   'CREATE TABLE metadata (schema_version INTEGER NOT NULL, page_count INTEGER NOT NULL)',

@@ -28,6 +28,7 @@ const LETTER_RULES = [
 // These rewrite a letter because of the next one, so they alter a word's prefixes.
 const CONTRACTION_RULES = [
   [/t[sz]/g, 'c'],
+  [/ph/g, 'f'],
   [/[ijy]+e/g, 'e'],
   [/\B[jy](?=[au])/g, ''],
   [/([b-df-hk-np-tvz])yo/g, '$1e'],
@@ -41,7 +42,6 @@ const FOREIGN_READING_RULES = [
   [/c+k|c+(?=[aoul])/g, 'k'],
   [/\bc(?=[eiy])/g, 's'],
   [/\bj/g, 'dj'],
-  [/ph/g, 'f'],
   [/th/g, 't'],
   [/wh/g, 'w'],
   [/qu/g, 'kv'],
