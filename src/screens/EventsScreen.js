@@ -1,5 +1,5 @@
 import React, {useCallback, useMemo, useState} from 'react';
-import {Chip, ChipScroller} from '../components/common/Chip';
+import {ChoiceChips} from '../components/common/ChoiceChips';
 import {EmptyState} from '../components/common/EmptyState';
 import {HeaderTitle} from '../components/common/Header';
 import {IconButton} from '../components/common/IconButton';
@@ -86,17 +86,15 @@ export function EventsScreen({navigation}) {
         />
       }
       chips={
-        <ChipScroller>
-          {EVENT_FILTER_IDS.map(id => (
-            <Chip
-              key={id}
-              icon={FILTER_ICONS[id]}
-              label={t(`events.filters.${id}`)}
-              isSelected={id === filterId}
-              onPress={() => setFilterId(id)}
-            />
-          ))}
-        </ChipScroller>
+        <ChoiceChips
+          options={EVENT_FILTER_IDS.map(id => ({
+            id,
+            icon: FILTER_ICONS[id],
+            label: t(`events.filters.${id}`),
+          }))}
+          selectedId={filterId}
+          onSelect={setFilterId}
+        />
       }
       emptyState={
         status === 'ready' ? (

@@ -21,7 +21,7 @@ import {ROUTES} from '../navigation/routeNames';
 import {REGION_IDS} from '../services/downloads/itemIds';
 import {CARD_GAP} from '../theme/metrics';
 
-const SCENE_HEIGHT_RATIO = 0.3;
+const SCENE_HEIGHT_RATIO = 0.25;
 
 export function SetupScreen({navigation}) {
   const {t} = useLocale();

@@ -1,6 +1,6 @@
 import React from 'react';
-import {ScrollView, View} from 'react-native';
-import {CARD_GAP, GUTTER, radii} from '../../theme/metrics';
+import {View} from 'react-native';
+import {CARD_GAP, radii} from '../../theme/metrics';
 import {createStylesHook} from '../../theme/useTheme';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
@@ -30,20 +30,6 @@ export function Chip({
   );
 }
 
-/** Chips on one line that scrolls sideways. */
-export function ChipScroller({children}) {
-  const styles = useStyles();
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.scroller}>
-      {children}
-    </ScrollView>
-  );
-}
-
 /** Chips that wrap onto further lines. */
 export function ChipGroup({children}) {
   return <View style={useStyles().group}>{children}</View>;
@@ -64,6 +50,5 @@ const useStyles = createStylesHook(colors => ({
   },
   selectedChip: {backgroundColor: colors.action, borderColor: colors.action},
   label: {flexShrink: 1},
-  scroller: {gap: CARD_GAP, paddingHorizontal: GUTTER},
   group: {flexDirection: 'row', flexWrap: 'wrap', gap: CARD_GAP},
 }));

@@ -118,8 +118,9 @@ const useStyles = createStylesHook(colors => ({
     alignSelf: 'flex-start',
     gap: 5,
     maxWidth: '100%',
+    // The padding enlarges the touch target without moving the text.
+    paddingVertical: 12,
     marginVertical: -10,
-    zIndex: -1,
   },
   selectorLabel: {flexShrink: 1},
   pageEdge: {

@@ -42,6 +42,7 @@ const useStyles = createStylesHook(colors => ({
   segment: {
     flexGrow: 1,
     minWidth: '50%',
+    paddingHorizontal: 8,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.thumbnail,

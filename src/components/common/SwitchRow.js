@@ -15,6 +15,7 @@ export function SwitchRow({isOn, onChange, ...rowProps}) {
         <View pointerEvents="none" aria-hidden>
           <Switch
             value={isOn}
+            thumbColor={colors.onDark}
             trackColor={{false: colors.strongBorder, true: colors.action}}
           />
         </View>

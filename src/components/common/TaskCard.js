@@ -1,9 +1,11 @@
 import React from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {CARD_GAP} from '../../theme/metrics';
 import {AppText} from './AppText';
 import {Card} from './Card';
 import {IconTile} from './IconTile';
+
+const MIN_SUMMARY_WIDTH = 166;
 
 /** A step with an icon, a status and its controls, which move to their own line when space is short. */
 export function TaskCard({
@@ -16,10 +18,12 @@ export function TaskCard({
   children,
   testID,
 }) {
+  const {fontScale} = useWindowDimensions();
   return (
     <Card testID={testID} style={styles.card}>
       <View style={styles.row}>
-        <View style={styles.summary}>
+        <View
+          style={[styles.summary, {flexBasis: MIN_SUMMARY_WIDTH * fontScale}]}>
           <IconTile icon={icon} />
           <View style={styles.texts}>
             <AppText variant="bodyStrong">{title}</AppText>
@@ -52,7 +56,7 @@ const styles = StyleSheet.create({
   summary: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 160,
+
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,

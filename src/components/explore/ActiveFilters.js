@@ -64,8 +64,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: 6,
-    marginTop: -16,
-    marginBottom: -4,
+    marginTop: -8,
   },
   filter: {justifyContent: 'center', maxWidth: '100%'},
 });

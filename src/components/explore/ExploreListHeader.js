@@ -10,6 +10,7 @@ import {GuideUpdateNotice} from '../downloads/GuideUpdateNotice';
 import {LocationNotice} from '../places/LocationNotice';
 import {ActiveFilters, hasActiveFilters} from './ActiveFilters';
 import {FeaturedSights} from './FeaturedSights';
+import {NearestEssentials} from './NearestEssentials';
 
 /** Steps through the orders that apply: distance needs an origin, and relevance a query. */
 function SortToggle({sort, isSearching, onChange}) {
@@ -50,6 +51,7 @@ export function ExploreListHeader({list, onOpenPlace, onChooseOrigin}) {
     <PageContent style={styles.header}>
       {!hasOriginTown && <LocationNotice onChooseTown={onChooseOrigin} />}
       {isBrowsingSights && <GuideUpdateNotice />}
+      {isBrowsingSights && <NearestEssentials onOpenPlace={onOpenPlace} />}
       {isBrowsingSights && <FeaturedSights onOpenPlace={onOpenPlace} />}
       {list.unknownHoursCount > 0 && (
         <Notice
@@ -76,4 +78,4 @@ export function ExploreListHeader({list, onOpenPlace, onChooseOrigin}) {
   );
 }
 
-const styles = StyleSheet.create({header: {gap: 4, paddingBottom: 0}});
+const styles = StyleSheet.create({header: {gap: 6, paddingBottom: 0}});

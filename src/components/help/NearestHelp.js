@@ -1,32 +1,18 @@
-import React, {useMemo} from 'react';
+import React from 'react';
 import {useLocale} from '../../context/LocaleContext';
-import {useServiceState} from '../../context/ServicesContext';
-import {useOrigin, useOriginTown} from '../../hooks/useOrigin';
+import {useNearestPlaces} from '../../hooks/useNearestPlaces';
+import {useOriginTown} from '../../hooks/useOrigin';
 import {usePlaceNavigation} from '../../hooks/usePlaceNavigation';
-import {findNearest} from '../../services/location/geometry';
 import {Section} from '../common/Section';
 import {PlaceRow} from '../places/PlaceRow';
 
-const SUBCATEGORIES = ['hospital', 'pharmacy', 'police', 'atm'];
+const SUBCATEGORIES = ['hospital', 'pharmacy', 'police'];
 
 export function NearestHelp() {
   const {t, getLocalized} = useLocale();
   const {openPlace} = usePlaceNavigation();
-  const origin = useOrigin();
   const originTown = useOriginTown();
-  const places = useServiceState('guide', guide => guide.places);
-  const nearestPlaces = useMemo(
-    () =>
-      SUBCATEGORIES.map(
-        subcategory =>
-          origin &&
-          findNearest(
-            places.filter(place => place.subcategory === subcategory),
-            origin,
-          ),
-      ).filter(Boolean),
-    [places, origin],
-  );
+  const nearestPlaces = useNearestPlaces(SUBCATEGORIES);
 
   return (
     nearestPlaces.length > 0 && (

@@ -1,7 +1,7 @@
-import React, {memo} from 'react';
+import React from 'react';
 import {useLocale} from '../../context/LocaleContext';
 import {CHIP_IDS} from '../../services/guide/chips';
-import {Chip, ChipScroller} from '../common/Chip';
+import {ChoiceChips} from '../common/ChoiceChips';
 
 const CHIP_ICONS = {
   sights: 'castle',
@@ -12,22 +12,18 @@ const CHIP_ICONS = {
   other: 'dots-horizontal-circle-outline',
 };
 
-export const CategoryChips = memo(function CategoryChips({
-  selectedChipId,
-  onSelect,
-}) {
+export function CategoryChips({selectedChipId, onSelect}) {
   const {t} = useLocale();
+  const options = CHIP_IDS.map(id => ({
+    id,
+    icon: CHIP_ICONS[id],
+    label: t(`chips.${id}`),
+  }));
   return (
-    <ChipScroller>
-      {CHIP_IDS.map(chipId => (
-        <Chip
-          key={chipId}
-          icon={CHIP_ICONS[chipId]}
-          label={t(`chips.${chipId}`)}
-          isSelected={chipId === selectedChipId}
-          onPress={() => onSelect(chipId)}
-        />
-      ))}
-    </ChipScroller>
+    <ChoiceChips
+      options={options}
+      selectedId={selectedChipId}
+      onSelect={onSelect}
+    />
   );
-});
+}

@@ -110,6 +110,7 @@ const useStyles = createStylesHook(colors => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    columnGap: 4,
     paddingVertical: 12,
   },
   conditions: {flexDirection: 'row', alignItems: 'center', gap: 6},
@@ -124,7 +125,7 @@ const useStyles = createStylesHook(colors => ({
   temperature: {minWidth: 30, textAlign: 'right'},
   track: {
     flexGrow: 1,
-    minWidth: 36,
+    minWidth: 28,
     height: 6,
     borderRadius: radii.round,
     backgroundColor: colors.track,

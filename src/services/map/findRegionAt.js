@@ -1,3 +1,8 @@
+import {getDistanceKm} from '../location/geometry';
+
+// Outlines end at the shore, so a bay or a lake belongs to the region beside it.
+const MAX_SHORE_DISTANCE_KM = 10;
+
 function isInsideRing(ring, {lat, lon}) {
   let isInside = false;
   ring.forEach(([startLon, startLat], index) => {
@@ -15,9 +20,20 @@ function isInsideRing(ring, {lat, lon}) {
   return isInside;
 }
 
-/** The map download item whose region contains `point`, or undefined. */
+function getDistanceToRingKm(ring, point) {
+  return isInsideRing(ring, point)
+    ? 0
+    : Math.min(...ring.map(([lon, lat]) => getDistanceKm(point, {lat, lon})));
+}
+
+/** The map download item whose region contains `point` or is nearest to it, or undefined far from all. */
 export function findRegionAt(mapItems, point) {
-  return mapItems.find(
-    item => item.remote && isInsideRing(item.remote.outline, point),
-  );
+  return mapItems
+    .filter(item => item.remote)
+    .map(item => ({
+      item,
+      distanceKm: getDistanceToRingKm(item.remote.outline, point),
+    }))
+    .filter(({distanceKm}) => distanceKm <= MAX_SHORE_DISTANCE_KM)
+    .sort((a, b) => a.distanceKm - b.distanceKm)[0]?.item;
 }
