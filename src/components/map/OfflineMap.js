@@ -6,6 +6,8 @@ import {MAX_ZOOM, MIN_ZOOM} from '../../services/map/viewport';
 
 // It must equal the tiles' pixel size, or enlarged tiles are cropped wrongly.
 const TILE_SIZE_PX = 512;
+// On iOS the library measures zoom in 512 pt tiles, one level below ours.
+const MIN_ZOOM_LEVEL = Platform.OS === 'ios' ? MIN_ZOOM - 1 : MIN_ZOOM;
 
 /**
  * The map view over the tiles of `packs`, on a grey ground. Android crashes when
@@ -17,7 +19,7 @@ export function OfflineMap({packs, children, ...mapProps}) {
   return (
     <MapView
       mapType={Platform.OS === 'android' ? 'none' : 'standard'}
-      minZoomLevel={MIN_ZOOM}
+      minZoomLevel={MIN_ZOOM_LEVEL}
       maxZoomLevel={MAX_ZOOM}
       rotateEnabled={false}
       pitchEnabled={false}
