@@ -43,6 +43,26 @@ describe("a sight's generic word is translated", () => {
   ]);
 });
 
+describe('a dedication is translated by rule', () => {
+  // prettier-ignore
+  testNames([
+    ['church', {name: 'Sveti Luka'}, 'Церковь Святого Луки | Church of St Luke | Sveti Luka'],
+    ['church', {name: 'Sveti Ilija', 'name:en': 'St. Ilija'}, 'Церковь Святого Илии | Church of St Elijah | Sveti Ilija'],
+    ['palace', {name: 'Kuća Svetog Petra'}, 'Дом Святого Петра | House of St Peter | Kuća Svetog Petra'],
+  ]);
+});
+
+describe('an English name is never half-translated', () => {
+  // prettier-ignore
+  testNames([
+    ['palace', {name: 'Dvorac kralja Nikole'}, 'Дворец короля Николы | Palace of King Nikola | Dvorac kralja Nikole'],
+    ['landmark', {name: 'Bunar kneza Vladimira'}, 'Колодец князя Владимира | Bunar kneza Vladimira | Bunar kneza Vladimira'],
+    ['park', {name: 'Park Ivana Galebovića'}, 'Парк Ивана Галебовича | Park Ivana Galebovića | Park Ivana Galebovića'],
+    ['landmark', {name: 'Mlin Galebovića'}, 'Мельница Галебовича | Galebović Mill | Mlin Galebovića'],
+    ['island', {name: 'Trnovačko ostrvo', 'name:en': "Trnovačko's island"}, 'Трновачский остров | Trnovačko Island | Trnovačko ostrvo'],
+  ]);
+});
+
 describe('a tagged translation is used only when it is a name in its language', () => {
   // prettier-ignore
   testNames([
@@ -69,6 +89,7 @@ describe('an unnamed place is named by kind and operator', () => {
   testNames([
     ['atm', {operator: 'ERSTE banka'}, 'Банкомат Erste Bank | ATM Erste Bank | Bankomat Erste Bank'],
     ['atm', {name: 'ATM Bankomat'}, 'Банкомат | ATM | Bankomat'],
+    ['atm', {operator: 'Kućice za pse i mačke'}, 'Банкомат | ATM | Bankomat'],
     ['fuel', {brand: 'EKO'}, 'АЗС EKO | Petrol station EKO | Benzinska pumpa EKO'],
     ['pharmacy', {name: 'apoteka'}, 'Аптека | Pharmacy | Apoteka'],
   ]);

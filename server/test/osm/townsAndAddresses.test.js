@@ -110,6 +110,13 @@ test('uses the street beside a place that has no address', async () => {
   assert.equal(place.address, 'Ulica Mornara');
 });
 
+test('leaves the address empty when it would only name the town', async () => {
+  const [place] = await importPlaces({
+    nodes: [buildNode(100, {...ATM, 'addr:place': 'Kotor'})],
+  });
+  assert.equal(place.address, '');
+});
+
 test('uses the village for a place away from streets and towns', async () => {
   const [place] = await importPlaces({
     nodes: [

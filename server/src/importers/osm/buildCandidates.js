@@ -64,7 +64,7 @@ function buildHostedAtm({id, tags, lat, lon}) {
 export function buildOsmCandidates(placeFeatures, editorialIds) {
   return placeFeatures
     .flatMap(feature => [
-      buildCandidate(feature, getSubcategory(feature.tags)),
+      buildCandidate(feature, getSubcategory(feature)),
       feature.tags.atm === 'yes' && feature.tags.amenity !== 'atm'
         ? buildHostedAtm(feature)
         : null,

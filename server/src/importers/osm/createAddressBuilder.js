@@ -82,7 +82,7 @@ function getTaggedStreetAddress(tags) {
 
 /**
  * Returns `buildAddress(place, tags, town)`: the tagged or nearest street, then
- * the village or suburb. With neither, the address is the town.
+ * the village or suburb. Null with neither, since the app shows the town itself.
  */
 export function createAddressBuilder({streets, localities}) {
   const findStreetName = createStreetLocator(streets);
@@ -101,19 +101,19 @@ export function createAddressBuilder({streets, localities}) {
       locality &&
       getDistanceMeters(place, locality) <=
         Math.min(MAX_LOCALITY_DISTANCE_METERS, townDistance / 2);
-    return isNear && locality.names.local !== town.name
-      ? locality.names.local
-      : null;
+    return isNear ? locality.names.local : null;
   }
 
   return function buildAddress(place, tags, town) {
     if (place.subcategory === 'settlement') {
-      return town.name;
+      return null;
     }
     const street = getTaggedStreetAddress(tags) ?? findStreetName(place);
     const parts = new Set(
-      [street, findLocalityName(place, town)].filter(Boolean),
+      [street, findLocalityName(place, town)].filter(
+        part => part && part !== town.name,
+      ),
     );
-    return [...parts].join(', ') || town.name;
+    return [...parts].join(', ') || null;
   };
 }

@@ -1,7 +1,8 @@
 import {getCategory} from '../../categories.js';
-import {getLocalName} from './names/taggedNames.js';
+import {getExtentMeters} from '../../osm/geometry.js';
 import {foldText} from './names/cleanName.js';
 import {splitGenericTerm} from './names/splitGenericTerm.js';
+import {getTaggedName} from './names/taggedNames.js';
 
 // The first key that has a listed value decides.
 // prettier-ignore
@@ -75,6 +76,11 @@ const NON_HOTSPOT_KEYS = [
   'waterway',
 ];
 
+const HOSPITAL_NAME_PATTERN = /bolnic|hospital|spital|klinicki centar|hitn[au]/;
+const SPECIALIST_PATTERN =
+  /specijaln|psihijatr|psychiatr|djec|kids|child|paediatric|maternity|dent(al|ist)|rehabilit/;
+const MIN_UNNAMED_HOSPITAL_EXTENT_METERS = 300;
+
 export function hasWifi(tags) {
   return /wlan|wifi|yes/.test(tags.internet_access ?? '');
 }
@@ -89,6 +95,24 @@ function isPublicHotspot(tags) {
     [undefined, 'community_centre', 'townhall'].includes(tags.amenity) &&
     [undefined, 'playground'].includes(tags.leisure)
   );
+}
+
+/**
+ * The app sends a traveller in need to the nearest `hospital`, while mappers also
+ * give that tag to health centres, spas, surgeries and specialist institutes.
+ */
+function isGeneralHospital({tags, geometry}) {
+  const foldedName = foldText(getTaggedName(tags));
+  const speciality = tags['healthcare:speciality'] ?? '';
+  // A general hospital may list its departments; a specialist one has a single value.
+  const soleSpeciality = speciality.includes(';') ? '' : speciality;
+  if (SPECIALIST_PATTERN.test(`${foldedName} ${soleSpeciality}`)) {
+    return false;
+  }
+  return foldedName
+    ? HOSPITAL_NAME_PATTERN.test(foldedName)
+    : tags.emergency === 'yes' ||
+        getExtentMeters(geometry) >= MIN_UNNAMED_HOSPITAL_EXTENT_METERS;
 }
 
 /** The subcategory by tags alone, or null. Fast enough for every element of an extract. */
@@ -108,10 +132,10 @@ export function getTaggedSubcategory(tags) {
   return isPublicHotspot(tags) ? 'hotspot' : null;
 }
 
-/** Corrects the tagged subcategory by secondary tags and by the name. */
-export function getSubcategory(tags) {
+/** Corrects the tagged subcategory of a feature by secondary tags and by the name. */
+export function getSubcategory({tags, geometry}) {
   const subcategory = getTaggedSubcategory(tags);
-  const name = getLocalName(tags) ?? tags['name:en'] ?? '';
+  const name = getTaggedName(tags);
   if (subcategory === 'church' && tags.religion === 'muslim') {
     return 'mosque';
   }
@@ -127,13 +151,7 @@ export function getSubcategory(tags) {
   ) {
     return 'national_park';
   }
-  // A health centre has no emergency ward; a traveller looking for a hospital needs one.
-  if (
-    subcategory === 'hospital' &&
-    /dom zdravlja|^d z |poliklinika|javno zdravlje|amb\w+anta|zdravstvena stanica/.test(
-      foldText(name),
-    )
-  ) {
+  if (subcategory === 'hospital' && !isGeneralHospital({tags, geometry})) {
     return 'clinic';
   }
   const namedSubcategory = splitGenericTerm(name).term?.subcategory;

@@ -13,9 +13,9 @@ const SIGHT_RADIUS_METERS = 250;
 const RADIUS_METERS_BY_SUBCATEGORY = {
   atm: 15, pharmacy: 30, supermarket: 40, fuel: 80, hospital: 200, bus_station: 200,
   train_station: 300, ferry: 300, airport: 2000, settlement: 1500, town: 1500, beach: 700,
-  monastery: 500, fortress: 400, lake: 1500, island: 1000, peak: 500, marina: 700,
+  monastery: 1000, fortress: 400, lake: 1500, island: 1000, peak: 500, marina: 700,
   bay: 5000, canyon: 10000, valley: 5000, national_park: 20000, nature_reserve: 10000,
-  cable_car: 4000, ski_resort: 1500,
+  cable_car: 4000, ski_resort: 1500, museum: 400, waterfall: 400, landmark: 400,
 };
 const DEFAULT_UNNAMED_RADIUS_METERS = 15;
 const UNNAMED_RADIUS_METERS_BY_SUBCATEGORY = {

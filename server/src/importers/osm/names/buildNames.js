@@ -37,6 +37,8 @@ const TOWN_NAMED_SERVICES = [
 // Their tagged names are postcodes and remarks, so the kind reads better.
 const KIND_ONLY_SUBCATEGORIES = ['post', 'toilets', 'taxi', 'tourist_office'];
 
+const MAX_BANK_NAME_WORD_COUNT = 3;
+
 const RUSSIAN_TERM_STEMS = [
   ...GENERIC_TERMS.map(term => term.ru.toLowerCase().slice(0, 5)),
   ...['храм', 'обелиск', 'стела', 'особняк'],
@@ -81,18 +83,32 @@ function selectRussianName(tags, subcategory, translation) {
   return translation.ru;
 }
 
+/** `The Palace Buca` adds only the generic word to `Palata Buča`, which the translation does uniformly. */
+function isRewording(englishName, localName) {
+  const [englishPart, localPart] = [
+    englishName.replace(/^the |['’]s\b/gi, ''),
+    localName,
+  ].map(name => foldText(splitGenericTerm(name).specificName));
+  return englishPart === localPart;
+}
+
 function selectEnglishName(tags, local, translation) {
   const taggedName = isRemark(tags, 'name:en') ? null : getEnglishName(tags);
   const isTranslation =
     taggedName &&
     foldText(taggedName) !== foldText(local) &&
     splitGenericTerm(taggedName).specificName &&
+    !isRewording(taggedName, local) &&
     (taggedName.includes(' ') || !translation.termSource);
   return isTranslation ? taggedName : translation.en;
 }
 
 function buildSightNames(local, tags, subcategory) {
   const translation = translateName(local, subcategory);
+  // Mappers translate one saint in five ways.
+  if (subcategory === 'church' && translation.isDedication) {
+    return {ru: translation.ru, en: translation.en, local};
+  }
   return {
     ru: selectRussianName(tags, subcategory, translation),
     en: selectEnglishName(tags, local, translation),
@@ -135,9 +151,12 @@ function buildBankNames(tags, subcategory) {
   const bankName = normalizeBankName(
     getOwnName(tags, subcategory) ?? getOperatorName(tags) ?? '',
   );
-  return subcategory === 'bank' && bankName
-    ? buildSignNames(bankName)
-    : buildKindNames(subcategory, bankName);
+  if (subcategory === 'bank' && bankName) {
+    return buildSignNames(bankName);
+  }
+  // A longer text in an ATM's name is a remark or an advertisement.
+  const isBankName = bankName.split(' ').length <= MAX_BANK_NAME_WORD_COUNT;
+  return buildKindNames(subcategory, isBankName ? bankName : null);
 }
 
 function buildBusinessNames(name, tags, subcategory) {

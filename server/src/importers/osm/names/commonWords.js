@@ -21,11 +21,18 @@ const PHRASES = new Map([
   ['nob', 'народно-освободительной войны', 'of the Liberation War'],
   ['nob u', 'народно-освободительной войне', 'to the Liberation War'],
   ['mornarskom ustanku', 'восстанию моряков', 'to the Sailors’ Uprising'],
-  ['tunela', 'тоннеля', 'the Tunnel'], ['rijeke', 'реки', 'River'], ['rijeka', 'река', 'River'],
+  ['tunela', 'тоннеля', 'the Tunnel'], ['rijeke', 'реки', 'River'],
   ['kanjon', 'каньон', 'Canyon'], ['crkva', 'церковь', 'Church'],
 ].map(([spelling, ru, en]) => [spelling, {ru, en}]));
 
-/** Translates the common words of `text` and, for Russian, transcribes the others. */
+export const ENGLISH_PREPOSITION_PATTERN =
+  /^(of|on|to|for|in|at|near|below|from)( |$)/;
+
+/**
+ * Translates the common words of `text` and, for Russian, transcribes the others.
+ * `isHalfTranslated` marks English that would put a preposition beside a word
+ * still in its Montenegrin case: `of Prince Vladimira`.
+ */
 export function translateWords(text) {
   const words = text.split(' ');
   const translations = [];
@@ -45,14 +52,19 @@ export function translateWords(text) {
     );
     index += pair ? 1 : 0;
   }
+  const untranslatedWords = translations
+    .filter(translation => translation.isUntranslated)
+    .map(translation => translation.en);
   // English around an untranslated common noun reads worse than the original.
-  const hasUnknownWord = translations.some(
-    ({isUntranslated, en}) => isUntranslated && /^\p{Ll}/u.test(en),
-  );
+  const hasUnknownNoun = untranslatedWords.some(word => /^\p{Ll}/u.test(word));
   return {
     ru: translations.map(translation => translation.ru).join(' '),
-    en: hasUnknownWord
+    en: hasUnknownNoun
       ? text
       : translations.map(translation => translation.en).join(' '),
+    isFullyTranslated: untranslatedWords.length === 0,
+    isHalfTranslated:
+      untranslatedWords.length > 0 &&
+      translations.some(({en}) => ENGLISH_PREPOSITION_PATTERN.test(en)),
   };
 }

@@ -13,7 +13,7 @@ function compileEntries(rows) {
 // Folded spellings in any case and language, the Russian genitive, English and gender.
 // prettier-ignore
 const SAINTS = compileEntries([
-  ['nikol[ae]|nicolo|nicholas|nikolaja', 'Николая', 'Nicholas'],
+  ['nikol[aeo]|nicolo|nich?olas|nikolaja', 'Николая', 'Nicholas'],
   ['jovana?|ivana?|giovanni|john', 'Иоанна', 'John'],
   ['d[j]?ord[j]?[ea]|georgi(ja|je|e)|giorgio|george|jurja', 'Георгия', 'George'],
   ['petar|petra|pietro|peter', 'Петра', 'Peter'], ['pavl[ae]|paul', 'Павла', 'Paul'],
@@ -22,9 +22,9 @@ const SAINTS = compileEntries([
   ['st(e|je)[fvp]ana?|scepana?', 'Стефана', 'Stephen'], ['andrij[ae]|andrew', 'Андрея', 'Andrew'],
   ['ant[uo]na?|antonij[ae]|anthony|antonio', 'Антония', 'Anthony'], ['luk[ae]', 'Луки', 'Luke'],
   ['vasilij[ae]|basilio', 'Василия', 'Basil'], ['tri[fp]una?', 'Трифона', 'Tryphon'],
-  ['jeremij[ae]|jeremiah', 'Иеремии', 'Jeremiah'], ['dimitrij[ae]', 'Димитрия', 'Demetrius'],
+  ['jeremij[ae]|jeremiah', 'Иеремии', 'Jeremiah'], ['di?mitrij[ae]|dmit(ar|ra)', 'Димитрия', 'Demetrius'],
   ['pantel(ij[ae]|e[ij]mona?)', 'Пантелеимона', 'Panteleimon'], ['srdja?n?a?|sergeja', 'Сергия', 'Sergius'],
-  ['simeona?', 'Симеона', 'Simeon'], ['mark[oa]', 'Марка', 'Mark'], ['rok[oa]?', 'Роха', 'Roch'],
+  ['simeona?|simuna?', 'Симеона', 'Simeon'], ['mark[oa]', 'Марка', 'Mark'], ['rok[oa]?', 'Роха', 'Roch'],
   ['mat(ej|eja|ije|ija)', 'Матфея', 'Matthew'], ['vida?|vito', 'Вита', 'Vitus'],
   ['kozm[ae]|kuzm[ae]|cosma', 'Космы', 'Cosmas'], ['damjana?|damiano', 'Дамиана', 'Damian'],
   ['kirika', 'Кирика', 'Cyricus'], ['julite', 'Иулитты', 'Julitta'], ['min[ae]', 'Мины', 'Menas'],
@@ -35,8 +35,10 @@ const SAINTS = compileEntries([
   ['eustahij[ae]|jevstatij[ae]', 'Евстафия', 'Eustace'], ['atanasij[ae]', 'Афанасия', 'Athanasius'],
   ['aleksand(ar|ra)', 'Александра', 'Alexander'], ['konstantina?', 'Константина', 'Constantine'],
   ['lovr[eo]', 'Лаврентия', 'Lawrence'], ['teodora?', 'Феодора', 'Theodore'],
+  ['cirila?', 'Кирилла', 'Cyril'], ['metodij[ae]', 'Мефодия', 'Methodius'],
+  ['vink[oa]', 'Викентия', 'Vincent'],
   ['klimenta?', 'Климента', 'Clement'], ['ja?kova?', 'Иакова', 'James'],
-  ['petk[ae]|paraskev[ae]|venerand[ae]', 'Параскевы', 'Paraskeva', 'f'],
+  ['pet[ck][ae]|paraskev[ae]|venerand[ae]', 'Параскевы', 'Paraskeva', 'f'],
   ['ne(dj|d)elj[ae]|domenica', 'Недели', 'Nedelja', 'f'], ['ann?[ae]', 'Анны', 'Anne', 'f'],
   ['marij[ae]|maria|mary', 'Марии', 'Mary', 'f'], ['varvar[ae]|barbar[ae]', 'Варвары', 'Barbara', 'f'],
   ['te[kc]l[ae]', 'Фёклы', 'Thecla', 'f'], ['klar[ae]', 'Клары', 'Clare', 'f'],
@@ -69,13 +71,19 @@ const FEASTS = compileEntries([
   ['presvetog srca isusovog', 'Святейшего Сердца Иисуса', 'the Sacred Heart'],
   ['tutti santi|svih svetih', 'Всех Святых', 'All Saints'],
   ['gosp[ae] od ruzarija', 'Богоматери Розария', 'Our Lady of the Rosary'],
+  ['gosp[ae] od zdravlja|our lady remedy', 'Богоматери Здоровья', 'Our Lady of Remedy'],
+  ['gosp[ae] od snijega', 'Богоматери Снежной', 'Our Lady of the Snows'],
+  ['gosp[ae] od karmela|our lady carme[ln]', 'Богоматери Кармельской', 'Our Lady of Mount Carmel'],
+  ['blagovi?je(sti|stenj[ae])', 'Благовещения', 'the Annunciation'],
+  ['andje(o|la)', 'Святого Ангела', 'the Holy Angel'],
+  ['vrac[ai]', 'Святых Космы и Дамиана', 'Sts Cosmas and Damian'],
   ['gosp[ae] od andjela', 'Богоматери Ангелов', 'Our Lady of the Angels'],
   ['gosp[ae] od milosrdja', 'Богоматери Милосердия', 'Our Lady of Mercy'],
 ]);
 
 const SAINT_MARKER_PATTERN = /^(sv|svet(i|a|e|oga?|ih)|sta?|san|santa|saint)$/;
 const OMITTED_WORD_PATTERN =
-  /^(of|the|apostola?|arhan(g|dj)ela?|archangel|arhidjakona|(veliko)?mucenika|vmc|proroka|oca)$/;
+  /^(of|the|apostola?|arhan(g|dj)ela?|archangel|arhidjakona|(veliko|prvo)?mucenika|vmc|proroka|oca)$/;
 
 function findEntry(entries, text) {
   const foldedText = foldText(text);

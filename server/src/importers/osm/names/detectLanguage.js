@@ -2,7 +2,7 @@
 const FOREIGN_SPELLING_PATTERN =
   /[wxy]|th|gh|ch|ck[se]?\b|ee|oo|ou|oa|ui|([b-df-hk-np-tz])\1|tion|ing\b/i;
 const FOREIGN_WORD_PATTERN =
-  /\b(the|of|and|on|to|old|over|point|ruins?|former|club|natural|magic|ancient|adventures?|big|far|central|public|private|paid|border|rebel|early|sub|frame|zipline|lake|forest|panoramic|amusement|divisional|church|alte?s?|di|del|via)\b/i;
+  /\b(the|of|and|on|to|old|over|point|love|ruins?|former|club|natural|magic|ancient|adventures?|big|far|central|public|private|paid|border|rebel|early|sub|frame|zipline|lake|forest|panoramic|amusement|divisional|church|alte?s?|di|del|via)\b/i;
 const ALBANIAN_PATTERN =
   /[ëç]|xh|q(?!u)|\b(plazhi|kisha|kalaja|parku|liqeni|guri|shtoji)\b|\se\s/i;
 const MONTENEGRIN_LETTER_PATTERN = /[čćđšž]/i;

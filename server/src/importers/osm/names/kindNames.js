@@ -34,14 +34,13 @@ export const KIND_NAMES = {
   post: ['Почта', 'Post office', 'Pošta'],
   beach: ['Пляж', 'Beach', 'Plaža'],
   viewpoint: ['Смотровая площадка', 'Viewpoint', 'Vidikovac'],
-  
   museum: ['Музей', 'Museum', 'Muzej'],
 };
 
 // Other folded names that only repeat the kind.
 // prettier-ignore
 const KIND_SYNONYMS = {
-  cafe: /^(caff?e|kafe|coffee|caffe bar)$/,
+  cafe: /^(caff?e( bar)?|kafe|coffee)$/,
   atm: /^(atm bankomat|bankomat atm|cash machine)$/,
   pharmacy: /^(farmacia|barnatore|drugstore|apteka)$/,
   hotspot: /^((free|besplatan|public) )?wi ?fi$/,
@@ -62,7 +61,7 @@ export function isKindName(name, subcategory) {
 
 // Mappers spell each bank in many ways, which would hide twins and read as different banks.
 const BANK_SPELLINGS = [
-  [/^(ckb|crnogorska? komercijalna)/, 'CKB'],
+  [/^(ckb|crnogorska? komerci)/, 'CKB'],
   [/^nlb/, 'NLB Banka'],
   [/^erste/, 'Erste Bank'],
   [/^(prva|priva|pva) ?(bank|crnogorska|$)/, 'Prva banka'],
@@ -71,7 +70,9 @@ const BANK_SPELLINGS = [
   [/^ziraat/, 'Ziraat Bank'],
   [/^atlas/, 'Atlas banka'],
   [/^adriatic/, 'Adriatic Bank'],
-  [/^addi[kt]o/, 'Addiko Bank'],
+  [/^addi[ckt]o/, 'Addiko Bank'],
+  [/^societe general/, 'Société Générale'],
+  [/^komercijalna/, 'Komercijalna banka'],
   [/^euronet/, 'Euronet'],
   [/^money ?get/, 'MoneyGet'],
 ];

@@ -3,7 +3,7 @@ import {cleanName, isLatinText, isRussianText} from './cleanName.js';
 import {isAlbanianText} from './detectLanguage.js';
 import {isKindName} from './kindNames.js';
 
-// Each getter returns a cleaned name in the expected script, or null.
+// Each getter returns a cleaned name in the expected script, or null unless it says otherwise.
 
 // Russian letters that Montenegrin Cyrillic lacks.
 const RUSSIAN_LETTER_PATTERN = /[ёйщъыьэюя]/i;
@@ -45,6 +45,11 @@ export function getRussianName(tags) {
 export function getEnglishName(tags) {
   const name = cleanName(tags['name:en']);
   return name && isLatinText(name) ? name : null;
+}
+
+/** The local name, or else the English one; empty when there is neither. */
+export function getTaggedName(tags) {
+  return getLocalName(tags) ?? getEnglishName(tags) ?? '';
 }
 
 export function getOperatorName(tags) {

@@ -1,5 +1,5 @@
 import {capitalize} from './cleanName.js';
-import {translateWords} from './commonWords.js';
+import {ENGLISH_PREPOSITION_PATTERN, translateWords} from './commonWords.js';
 import {translateDedication} from './dedications.js';
 import {isAlbanianText, isForeignText} from './detectLanguage.js';
 import {DEFAULT_SPELLING_BY_SUBCATEGORY} from './genericTerms.js';
@@ -11,9 +11,11 @@ const RELIGIOUS_SUBCATEGORIES = ['church', 'monastery'];
 // tower, a car park after a beach. Only its own generic word says what it is.
 // prettier-ignore
 const NAMESAKE_SUBCATEGORIES = [
-  'beach', 'viewpoint', 'bay', 'cave', 'peak', 'parking', 'bus_station', 'train_station',
+  'beach', 'viewpoint', 'bay', 'cave', 'peak', 'church', 'parking', 'bus_station',
+  'train_station',
 ];
-const ENGLISH_PREPOSITION_PATTERN = /^(of|on|to|for|in|at|near|below|from) /;
+// A saint or a person's full name in the genitive or dative, which no rule turns back into the nominative.
+const INFLECTED_NAME_PATTERN = /^svet(og|e|ih) | \S+ić[au]$|^\S+u \S+u$/i;
 const ENGLISH_TERM_PATTERN =
   /\b(beach|monastery|church|marina|bridge|mosque|lake|fortress)$/i;
 
@@ -53,20 +55,40 @@ function translateDedicatedName({term, specificName}) {
   const dedication = translateDedication(specificName, {isReligious});
   return (
     dedication && {
+      isDedication: true,
       ru: `${term.ru} ${dedication.ru}`,
-      en: isReligious
-        ? `${getEnglishTerm(term)} of ${dedication.en}`
-        : formatEnglish(term, specificName),
+      en:
+        isReligious || INFLECTED_NAME_PATTERN.test(specificName)
+          ? `${getEnglishTerm(term)} of ${dedication.en}`
+          : formatEnglish(term, specificName),
     }
   );
 }
 
 /** The words stay as they are; Russian quotes them after the generic word. */
-function translateForeignName({term, specificName}, name) {
+function translateForeignName({term, specificName, isTermLast}, name) {
   const isProperName = /^\p{Lu}\S*$/u.test(specificName);
   return {
-    ru: `${term.ru} «${name}»`,
+    ru: `${term.ru} «${isProperName && !isTermLast ? specificName : name}»`,
     en: isProperName ? formatEnglish(term, specificName) : name,
+  };
+}
+
+/** The whole local `name`, as on the signs, reads better than English around inflected words. */
+function translateProperName({term, specificName}, name) {
+  // `Vrata od Murava` is the Murava Gate.
+  const properName = specificName.replace(/^od (.)/, (_, letter) =>
+    letter.toUpperCase(),
+  );
+  const words = translateWords(properName);
+  const isInflected =
+    words.isHalfTranslated ||
+    (!words.isFullyTranslated && INFLECTED_NAME_PATTERN.test(properName));
+  return {
+    ru: `${term.ru} ${words.ru}`,
+    en: isInflected
+      ? name
+      : formatEnglish(term, words.en.replace(/(?<=^\S+ić)a$/, '')),
   };
 }
 
@@ -83,12 +105,9 @@ function translateParts(parts, name) {
     return translateForeignName(parts, name);
   }
   const hasAdjectives = isTermLast && !ENGLISH_TERM_PATTERN.test(name);
-  const words = translateWords(specificName);
   return (
-    (hasAdjectives && translateAdjectivePhrase(specificName, term)) || {
-      ru: `${term.ru} ${words.ru}`,
-      en: formatEnglish(term, words.en),
-    }
+    (hasAdjectives && translateAdjectivePhrase(specificName, term)) ||
+    translateProperName(parts, name)
   );
 }
 
@@ -113,6 +132,7 @@ function translateInnerTerm(name, isFittingTerm) {
  * Russian and English forms of a Latin-script name: the generic word is
  * translated and the rest transcribed. `termSource` is `name`, `subcategory`
  * when the name had no generic word and got that of its kind, or null.
+ * `isDedication` marks the name of a known saint or feast.
  */
 export function translateName(localName, subcategory) {
   // Brackets hold a second name, which the local name still shows. `JU` is a legal form.
