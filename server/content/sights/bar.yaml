@@ -176,7 +176,7 @@
   description:
     ru: >-
       Золотые купола нового собора видны в Баре отовсюду. Зайти стоит ради
-      росписи: яркие фрески покрывают стены и своды без единого пробела.
+      росписи: яркие фрески сплошь покрывают стены и своды.
     en: >-
       The gold domes of the new cathedral can be seen from all over Bar. Go in
       for the painting: vivid frescoes cover the walls and vaults without a gap.
@@ -187,10 +187,10 @@
       en: >-
         It was consecrated in 2016, a thousand years after the death of Prince
         Jovan Vladimir, the town’s patron.
-    - ru: Площадь фресок — около 4800 м².
-      en: The frescoes cover about 4,800 m².
-    - ru: Девять колоколов отлиты в Воронеже.
-      en: Nine of its bells were cast in Voronezh.
+    - ru: Площадь фресок — почти 5000 м².
+      en: The frescoes cover almost 5,000 m².
+    - ru: Девять колоколов отлиты в России.
+      en: Nine of its bells were cast in Russia.
   tip:
     ru: В пляжной одежде не пускают.
     en: Beachwear is not allowed.

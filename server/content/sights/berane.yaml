@@ -26,7 +26,7 @@
         Монастырь построил в 1213 году жупан Первослав, племянник Стефана
         Немани.
       en: Župan Prvoslav, a nephew of Stefan Nemanja, built it in 1213.
-    - ru: Гробница основателя находится в храме, справа от входа в неф.
+    - ru: Гробница основателя находится в храме, в правой части нефа.
       en: The founder’s tomb is inside, on the right of the nave.
 
 - id: osm-way-241342971

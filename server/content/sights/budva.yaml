@@ -272,6 +272,39 @@
       обратного рейса.
     en: Boats run from Slovenska beach in summer; ask when the last one returns.
 
+- id: osm-way-234157809
+  duplicateIds:
+    - osm-way-164690010
+  subcategory: beach
+  lat: 42.28399
+  lon: 18.84141
+  town: budva
+  name:
+    ru: Славянский пляж
+    en: Slovenska Beach
+    local: Slovenska plaža
+  aliases:
+    - Словенска плажа
+    - Словенский пляж
+    - Slavic Beach
+  description:
+    ru: >-
+      Главный городской пляж Будвы начинается за мариной и тянется вдоль всей
+      бухты. За галечной полосой идёт набережная с кафе и лавками. В разгар
+      сезона здесь тесно, а музыка в пляжных барах не смолкает и днём.
+    en: >-
+      Budva’s main town beach starts beyond the marina and curves along the
+      whole bay. A promenade of cafés and stalls runs behind the pebbles. In
+      high season it is crowded, and the beach bars play music all afternoon.
+  facts:
+    - ru: Длина пляжа — около 1,6 км.
+      en: The beach is about 1.6 km long.
+    - ru: Пляжные клубы чередуются с узкими общедоступными участками.
+      en: Beach clubs alternate with narrow public sections.
+  tip:
+    ru: Где можно лечь со своим полотенцем, указано на щитах вдоль набережной.
+    en: Signs along the promenade show where you may use your own towel.
+
 - id: osm-node-312400297
   duplicateIds:
     - osm-way-207518787

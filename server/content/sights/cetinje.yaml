@@ -320,8 +320,8 @@
       en: The park was founded in 1952 and covers 62 km².
     - ru: Высшая точка — Штировник, 1749 м.
       en: Its highest point is Štirovnik, at 1,749 m.
-    - ru: Здесь растёт более 1100 видов растений.
-      en: More than 1,100 plant species grow here.
+    - ru: Здесь растёт около 1300 видов растений.
+      en: About 1,300 plant species grow here.
   tip:
     ru: Зимой верхние дороги заносит снегом.
     en: Snow blocks the upper roads in winter.

@@ -280,7 +280,7 @@
   tip:
     ru: >-
       Ближе всего плыть от пляжа Жанице; катера ходят также из Херцег-Нови и
-      Котора. В волну внутрь не заходят.
+      Котора. При волнении лодки в грот не заходят.
     en: >-
       The shortest trip is from Žanjice beach; boats also run from Herceg Novi
       and Kotor. They cannot enter in a swell.

@@ -346,8 +346,8 @@
     - ru: Длина моста — 365 м, главный пролёт — 116 м.
       en: The bridge is 365 m long, with a main span of 116 m.
     - ru: >-
-        В 1940 году, когда его закончили, это был крупнейший автомобильный
-        бетонный арочный мост Европы.
+        Мост достроили в 1940 году, и тогда он был крупнейшим в Европе среди
+        автомобильных мостов с бетонными арками.
       en: >-
         When finished in 1940 it was Europe’s largest concrete arch road bridge.
     - ru: >-
@@ -491,8 +491,8 @@
       sides you can make out vines, hunting scenes and a warrior with sword and
       shield.
   facts:
-    - ru: Здесь 49 камней, 22 из них украшены резьбой.
-      en: There are 49 stones, 22 of them carved.
+    - ru: Здесь 49 камней, многие украшены резьбой.
+      en: There are 49 stones, many of them carved.
     - ru: С 2016 года некрополь входит в список Всемирного наследия ЮНЕСКО.
       en: The graveyard has been a UNESCO World Heritage Site since 2016.
     - ru: Дальше по той же дороге, в Баре-Жугича, лежат ещё около 300 стечков.
