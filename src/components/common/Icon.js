@@ -11,6 +11,8 @@ export function Icon({name, size = 20, color = 'textMuted', style}) {
       size={size}
       color={colors[color]}
       style={style}
+      accessible={false}
+      importantForAccessibility="no"
       aria-hidden
     />
   );

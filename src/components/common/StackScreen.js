@@ -1,5 +1,10 @@
 import React from 'react';
-import {KeyboardAvoidingView, ScrollView, StyleSheet} from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  StyleSheet,
+} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ActionBar} from './ActionBar';
 import {Header, HeaderTitle} from './Header';
@@ -9,7 +14,11 @@ import {PageContent} from './PageContent';
 export function StackScreen({title, subtitle, actions, children}) {
   const insets = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    // On Android, MainActivity resizes the content for the keyboard.
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={Platform.OS === 'ios'}
+      style={styles.screen}>
       <Header>
         <HeaderTitle title={title} subtitle={subtitle} hasBackButton />
       </Header>

@@ -34,7 +34,7 @@ export function TextField({
       />
       <View style={styles.footer}>
         <AppText
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="metadata"
           color="error"
           style={styles.error}>

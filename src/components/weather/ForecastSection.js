@@ -57,7 +57,7 @@ export function ForecastSection({forecast, climate}) {
           />
         )}
         <AppText
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="metadata"
           color="textMuted"
           style={styles.statusText}>
