@@ -83,7 +83,7 @@ CREATE TABLE operator_places (
 
 -- The OSM places that are an editorial sight under another id. import:osm merges these itself,
 -- by finer rules; this view covers the sights that import:content has added since.
-CREATE VIEW editorial_twins AS
+CREATE VIEW editorial_duplicates AS
 SELECT unnest(duplicate_ids) AS id FROM editorial_places
 UNION
 SELECT osm.id
@@ -146,12 +146,12 @@ SELECT * FROM (
     SELECT osm_id, name, name_ru, name_en, aliases, is_municipal_seat FROM towns
   ) town ON town.osm_id = id
   WHERE op.is_hidden IS NOT TRUE
-    AND (ed.id IS NOT NULL OR id NOT IN (SELECT id FROM editorial_twins))
+    AND (ed.id IS NOT NULL OR id NOT IN (SELECT id FROM editorial_duplicates))
 ) merged
 -- A correction whose OSM object has vanished is incomplete, and is left out.
 WHERE (category, subcategory, name_ru, name_en, name_local, lat, lon, town_id) IS NOT NULL;
 
 -- Down Migration
 
-DROP VIEW places, editorial_twins;
+DROP VIEW places, editorial_duplicates;
 DROP TABLE operator_places, editorial_places, osm_places, towns;

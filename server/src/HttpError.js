@@ -1,4 +1,4 @@
-/** A refusal whose `message` is sent to the client. */
+/** A 4xx error whose `message` is sent to the client. */
 export class HttpError extends Error {
   name = 'HttpError';
 

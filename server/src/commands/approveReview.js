@@ -1,11 +1,7 @@
-import {InputError} from '../InputError.js';
-import {moderateReviews} from '../moderation/moderateReviews.js';
-import {runCommand} from './runCommand.js';
+import {runModerationCommand} from './runModerationCommand.js';
 
-await runCommand(async ({pool, args: ids}) => {
-  if (ids.length === 0) {
-    throw new InputError('Usage: npm run approve:review -- ID...');
-  }
-  const reviewCount = await moderateReviews({pool, ids, status: 'approved'});
-  console.log(`Approved reviews: ${reviewCount}`);
+await runModerationCommand({
+  scriptName: 'approve:review',
+  status: 'approved',
+  resultLabel: 'Approved reviews',
 });

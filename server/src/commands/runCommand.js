@@ -12,7 +12,7 @@ export function resolveArgumentPath(argument) {
   return path.resolve(process.env.INIT_CWD ?? '.', argument);
 }
 
-async function assertDatabaseAnswers(pool, databaseUrl) {
+async function assertDatabaseReachable(pool, databaseUrl) {
   try {
     (await pool.connect()).release();
   } catch (error) {
@@ -23,7 +23,7 @@ async function assertDatabaseAnswers(pool, databaseUrl) {
   }
 }
 
-/** Returns one line for a fault that the operator can fix, and the error itself for a defect. */
+/** Returns one line for an error that the operator can fix, and the error itself for a defect. */
 function describeError(error) {
   if (error instanceof InputError) {
     return error.message;
@@ -48,7 +48,7 @@ export async function runCommand(executeCommand, {getPoolOptions} = {}) {
     loadEnvFile();
     const config = parseConfig(process.env);
     pool = createPool(config.databaseUrl, getPoolOptions?.(config));
-    await assertDatabaseAnswers(pool, config.databaseUrl);
+    await assertDatabaseReachable(pool, config.databaseUrl);
     await executeCommand({config, pool, args: process.argv.slice(2)});
   } catch (error) {
     console.error(describeError(error));

@@ -1,4 +1,4 @@
-// Lets PostgreSQL cancel a slow statement before the client gives up on the connection.
+// Lets PostgreSQL cancel a slow statement before the client's own timeout closes the connection.
 const CLIENT_TIMEOUT_MARGIN_MS = 500;
 
 /** The `createPool` options that bound the time a request can wait for the database. */

@@ -6,7 +6,7 @@ function getYear(date) {
   return Number(date.slice(0, 4));
 }
 
-function toGuideEvent(event, {startDate, endDate, approximateDate}) {
+function buildGuideEvent(event, {startDate, endDate, approximateDate}) {
   return {
     id: `${event.id}-${startDate}`,
     kind: event.kind,
@@ -47,11 +47,11 @@ export function expandEvents(events, today) {
       years
         .filter(year => !isReplaced(event, year))
         .flatMap(year => expandRecurrence(event.recurrence, year))
-        .map(occurrence => toGuideEvent(event, occurrence)),
+        .map(occurrence => buildGuideEvent(event, occurrence)),
     );
   const datedOccurrences = datedEvents
     .filter(event => getYear(event.endDate) >= years[0])
-    .map(event => toGuideEvent(event, event));
+    .map(event => buildGuideEvent(event, event));
 
   const getSortKey = event => `${event.startDate} ${event.id}`;
   return [...recurringOccurrences, ...datedOccurrences].sort((first, second) =>

@@ -1,5 +1,5 @@
 import {gregorianEaster, orthodoxEaster} from 'date-easter';
-import {addDays} from '../time.js';
+import {addDays, getDateParts, listDates} from '../time.js';
 import {WEEKDAYS} from './recurrenceSchema.js';
 
 const SUNDAY_INDEX = WEEKDAYS.indexOf('sunday');
@@ -25,12 +25,6 @@ function getWeekdayIndex(date) {
   return new Date(date).getUTCDay();
 }
 
-function listDates(startDate, dayCount) {
-  return Array.from({length: dayCount}, (_, index) =>
-    addDays(startDate, index),
-  );
-}
-
 function createOccurrence(startDate, dayCount, approximateDate = null) {
   return {
     startDate,
@@ -42,11 +36,7 @@ function createOccurrence(startDate, dayCount, approximateDate = null) {
 /** Returns the dates of `year` that are `month` and `day` in the calendar of `dayFormat`. */
 function findCalendarDates(dayFormat, {month, day}, year) {
   return listDates(`${year}-01-01`, 366).filter(date => {
-    const parts = Object.fromEntries(
-      dayFormat
-        .formatToParts(new Date(date))
-        .map(part => [part.type, part.value]),
-    );
+    const parts = getDateParts(dayFormat, new Date(date));
     return (
       date.startsWith(`${year}-`) &&
       parts.month === String(month) &&

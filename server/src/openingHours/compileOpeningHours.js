@@ -5,7 +5,7 @@ import {
   MONTH_DAYS,
   WEEKDAY_INDEXES,
 } from './calendar.js';
-import {parseRules} from './parseRules.js';
+import {parseRules, SPECIFICITY} from './parseRules.js';
 import {listRuleRanges, resolveDay} from './resolveDay.js';
 
 /** Groups consecutive `{start, end, value}` periods that have an equal `value`. */
@@ -33,7 +33,7 @@ function bindRulesToDay(rules, dayIndex) {
 
 function isSeasonal({specificity, selector, timeSpans}) {
   return (
-    specificity === 2 ||
+    specificity === SPECIFICITY.monthsOrHolidays ||
     selector.includes('[') ||
     timeSpans.some(span => /[a-z]/.test(span.start + (span.end ?? '')))
   );

@@ -9,6 +9,9 @@ const SYNTAX_CHECK_LOCATION = {
 };
 const MAX_TEXT_LENGTH = 1000;
 
+/** What a rule's selector names, from the least to the most specific. */
+export const SPECIFICITY = {everyDay: 0, weekdays: 1, monthsOrHolidays: 2};
+
 const WEEKDAY = '(?:Mo|Tu|We|Th|Fr|Sa|Su)';
 const WEEKDAY_RANGE = `${WEEKDAY}(?:-${WEEKDAY}|\\[[^\\]]+\\])?`;
 const SUN_EVENT = '(?:dawn|sunrise|sunset|dusk)';
@@ -101,12 +104,11 @@ function getRuleState({modifier, comment, fallback, times}) {
   return !times || isQualified || modifier === 'unknown' ? 'uncertain' : 'open';
 }
 
-/** 2 for a rule that names months or holidays, 1 for weekdays alone, 0 for neither. */
 function getSpecificity(selector) {
   if (/[A-Z][a-z]{2}|PH/.test(selector)) {
-    return 2;
+    return SPECIFICITY.monthsOrHolidays;
   }
-  return selector ? 1 : 0;
+  return selector ? SPECIFICITY.weekdays : SPECIFICITY.everyDay;
 }
 
 function parseRule(line, previousLine) {

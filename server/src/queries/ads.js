@@ -1,3 +1,5 @@
+import {insertRecords} from './insertRecords.js';
+
 export async function listRunningAds(database, date) {
   const {rows} = await database.query(
     `SELECT id, language, text, url, town_id AS "townId", category
@@ -13,9 +15,6 @@ export async function deleteAds(client, ids) {
 }
 
 /** `records` have the table's column names. */
-export async function insertAds(client, records) {
-  await client.query(
-    'INSERT INTO ads SELECT * FROM json_populate_recordset(NULL::ads, $1)',
-    [JSON.stringify(records)],
-  );
+export function insertAds(client, records) {
+  return insertRecords(client, 'ads', records);
 }

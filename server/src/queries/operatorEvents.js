@@ -1,3 +1,5 @@
+import {insertRecords} from './insertRecords.js';
+
 // The records of this module have the column names of the events table.
 
 export async function listEditorialEvents(client) {
@@ -19,13 +21,10 @@ export async function deleteOperatorEvents(client, records) {
   );
 }
 
-export async function insertOperatorEvents(client, records) {
-  await client.query(
-    `INSERT INTO events (id, source, kind, title_ru, title_en, desc_ru, desc_en, start_date,
-       end_date, town_id, place_id, participation)
-     SELECT id, 'operator', kind, title_ru, title_en, desc_ru, desc_en, start_date,
-       end_date, town_id, place_id, participation
-     FROM json_populate_recordset(NULL::events, $1)`,
-    [JSON.stringify(records)],
+export function insertOperatorEvents(client, records) {
+  return insertRecords(
+    client,
+    'events',
+    records.map(record => ({...record, source: 'operator'})),
   );
 }

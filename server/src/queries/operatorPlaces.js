@@ -1,9 +1,4 @@
-export async function listTownLocations(client) {
-  const {rows} = await client.query(
-    'SELECT id, ARRAY[name, name_ru, name_en] AS names, lat, lon FROM towns ORDER BY id',
-  );
-  return rows;
-}
+import {insertRecords} from './insertRecords.js';
 
 export async function listPlaceIds(client) {
   const {rows} = await client.query('SELECT id FROM places');
@@ -37,9 +32,5 @@ export async function replaceOperatorPlaces(client, records) {
   await client.query('DELETE FROM operator_places WHERE id = ANY($1)', [
     records.map(record => record.id),
   ]);
-  await client.query(
-    `INSERT INTO operator_places
-     SELECT * FROM json_populate_recordset(NULL::operator_places, $1)`,
-    [JSON.stringify(records)],
-  );
+  await insertRecords(client, 'operator_places', records);
 }

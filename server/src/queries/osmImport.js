@@ -1,12 +1,3 @@
-export async function listTowns(client) {
-  const {rows} = await client.query(
-    `SELECT id, source, osm_id AS "osmId", name, aliases, lat, lon,
-       municipality_code AS "municipalityCode", is_municipal_seat AS "isMunicipalSeat"
-     FROM towns ORDER BY id COLLATE "C"`,
-  );
-  return rows;
-}
-
 export async function listEditorialSights(client) {
   const {rows} = await client.query(
     `SELECT id, duplicate_ids AS "duplicateIds", subcategory, name_ru AS "nameRu",
@@ -24,20 +15,6 @@ export async function listOsmPlaces(client) {
   return rows;
 }
 
-export async function upsertOsmTowns(client, towns) {
-  await client.query(
-    `INSERT INTO towns (id, source, osm_id, name, name_ru, name_en, aliases, lat, lon,
-       municipality_code)
-     SELECT id, 'osm', "osmId", name, "nameRu", "nameEn", aliases, lat, lon, "municipalityCode"
-     FROM json_to_recordset($1) AS town(id text, "osmId" text, name text, "nameRu" text,
-       "nameEn" text, aliases text[], lat float8, lon float8, "municipalityCode" text)
-     ON CONFLICT (id) DO UPDATE SET osm_id = excluded.osm_id, name = excluded.name,
-       name_ru = excluded.name_ru, name_en = excluded.name_en, aliases = excluded.aliases,
-       lat = excluded.lat, lon = excluded.lon, municipality_code = excluded.municipality_code`,
-    [JSON.stringify(towns)],
-  );
-}
-
 export async function replaceOsmPlaces(client, places) {
   await client.query('DELETE FROM osm_places');
   await client.query(
@@ -51,20 +28,4 @@ export async function replaceOsmPlaces(client, places) {
     [JSON.stringify(places)],
   );
   await client.query('ANALYZE osm_places');
-}
-
-/** A town that vanished from OSM stays while an operator's or editor's row refers to it. */
-export async function deleteUnreferencedOsmTowns(client, retainedIds) {
-  await client.query(
-    `DELETE FROM towns
-     WHERE source = 'osm' AND id <> ALL($1) AND NOT EXISTS (
-       SELECT FROM (
-         SELECT town_id FROM editorial_places
-         UNION SELECT town_id FROM operator_places
-         UNION SELECT town_id FROM events
-         UNION SELECT town_id FROM ads
-       ) referenced WHERE town_id = towns.id
-     )`,
-    [retainedIds],
-  );
 }

@@ -2,7 +2,7 @@ import {randomInt} from 'node:crypto';
 import {Router} from 'express';
 import {listRunningAds} from '../queries/ads.js';
 import {getLocalDate} from '../time.js';
-import {cacheBriefly} from './caching.js';
+import {memoizeWithTtl} from './caching.js';
 
 /** Picks at random among the matching campaigns; targeted ones take precedence. */
 function selectAd(ads, {language, townId, category}) {
@@ -21,7 +21,7 @@ function selectAd(ads, {language, townId, category}) {
 
 export function createAdRouter({pool, clock}) {
   const router = Router();
-  const getRunningAds = cacheBriefly(clock, () =>
+  const getRunningAds = memoizeWithTtl(clock, () =>
     listRunningAds(pool, getLocalDate(clock.now())),
   );
 

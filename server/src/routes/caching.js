@@ -2,9 +2,9 @@ export const CACHE_TTL_MS = 1000;
 
 /**
  * Returns a function that shares one result of `loadValue()` among the calls of
- * one second. A rejection is shared too, which spares a failing database.
+ * one second. A rejection is shared too, which limits the load on a failing database.
  */
-export function cacheBriefly(clock, loadValue) {
+export function memoizeWithTtl(clock, loadValue) {
   let entry;
   return function getValue() {
     const now = clock.now();

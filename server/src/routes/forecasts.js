@@ -2,7 +2,7 @@ import {Router} from 'express';
 import {HttpError} from '../HttpError.js';
 import {getLocalDate} from '../time.js';
 import {buildForecasts} from '../weather/buildForecasts.js';
-import {cacheBriefly} from './caching.js';
+import {memoizeWithTtl} from './caching.js';
 
 function serializeRow({date, tMax, tMin, weatherCode, precipProb, source}) {
   return {date, tMax, tMin, weatherCode, precipProb, source};
@@ -10,7 +10,7 @@ function serializeRow({date, tMax, tMin, weatherCode, precipProb, source}) {
 
 export function createForecastRouter({pool, clock}) {
   const router = Router();
-  const getForecasts = cacheBriefly(clock, async () => {
+  const getForecasts = memoizeWithTtl(clock, async () => {
     const today = getLocalDate(clock.now());
     const forecasts = (await buildForecasts(pool, today)).map(
       ({townId, rows}) => ({townId, rows: rows.map(serializeRow)}),

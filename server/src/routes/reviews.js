@@ -8,7 +8,7 @@ import {
   listFoodPlaceIds,
 } from '../queries/reviews.js';
 import {sanitizeLine, sanitizeText} from '../sanitizeText.js';
-import {cacheBriefly} from './caching.js';
+import {memoizeWithTtl} from './caching.js';
 
 function serializeReview({id, text, author, createdAt, score}) {
   return {id, text, author, createdAt, score};
@@ -16,7 +16,7 @@ function serializeReview({id, text, author, createdAt, score}) {
 
 export function createReviewRouter({pool, clock, config}) {
   const router = Router();
-  const getFoodPlaceIds = cacheBriefly(
+  const getFoodPlaceIds = memoizeWithTtl(
     clock,
     async () => new Set(await listFoodPlaceIds(pool)),
   );

@@ -1,5 +1,5 @@
 import {listImportedForecasts, listTownNormals} from '../queries/forecasts.js';
-import {addDays} from '../time.js';
+import {listDates} from '../time.js';
 import {estimateTypicalWeather} from './estimateTypicalWeather.js';
 
 const FORECAST_DAY_COUNT = 7;
@@ -9,9 +9,7 @@ const FORECAST_DAY_COUNT = 7;
  * replaces the typical weather of its date.
  */
 export async function buildForecasts(pool, startDate) {
-  const dates = Array.from({length: FORECAST_DAY_COUNT}, (_, dayOffset) =>
-    addDays(startDate, dayOffset),
-  );
+  const dates = listDates(startDate, FORECAST_DAY_COUNT);
   const [townNormals, importedRows] = await Promise.all([
     listTownNormals(pool),
     listImportedForecasts(pool, dates),

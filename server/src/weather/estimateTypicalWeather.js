@@ -1,3 +1,5 @@
+import {roundToDecimals} from '../roundToDecimals.js';
+
 const WMO_CODES = {
   clear: 0,
   mainlyClear: 1,
@@ -54,15 +56,16 @@ export function estimateTypicalWeather(months, date) {
       day.getUTCFullYear(),
       day.getUTCMonth() + monthOffset,
     );
-  const own = getNormals(0);
-  const adjacent = getNormals(day.getTime() < own.time ? -1 : 1);
-  const weight = (day.getTime() - own.time) / (adjacent.time - own.time);
+  const current = getNormals(0);
+  const adjacent = getNormals(day.getTime() < current.time ? -1 : 1);
+  const weight =
+    (day.getTime() - current.time) / (adjacent.time - current.time);
   const interpolateField = field =>
-    own[field] + weight * (adjacent[field] - own[field]);
+    current[field] + weight * (adjacent[field] - current[field]);
 
   const weather = {
-    tMax: Math.round(interpolateField('tMax') * 10) / 10,
-    tMin: Math.round(interpolateField('tMin') * 10) / 10,
+    tMax: roundToDecimals(interpolateField('tMax'), 1),
+    tMin: roundToDecimals(interpolateField('tMin'), 1),
     precipProb: Math.round(interpolateField('precipProb')),
   };
   return {...weather, weatherCode: selectWeatherCode(weather)};

@@ -17,7 +17,7 @@ import {
 const SIGHT = 'sights/kotor.yaml, entry putokaz-fort';
 const EVENT = 'events/festivals.yaml, entry regatta';
 
-function listFaults(contentDirectory) {
+function listErrors(contentDirectory) {
   try {
     readContent(contentDirectory);
     return [];
@@ -30,7 +30,7 @@ function listFaults(contentDirectory) {
 const withSight = overrides => ({sights: [buildSight(overrides)]});
 const withEvent = overrides => ({events: [buildEvent(overrides)]});
 
-const FAULT_CASES = {
+const ERROR_CASES = {
   'a sight that lacks a language': [
     withSight({description: {en: 'Text.'}}),
     `${SIGHT}, field description.ru: missing`,
@@ -127,11 +127,11 @@ const FAULT_CASES = {
   ],
 };
 
-for (const [name, [content, expectedFault]] of Object.entries(FAULT_CASES)) {
+for (const [name, [content, expectedError]] of Object.entries(ERROR_CASES)) {
   test(`reports ${name}`, t => {
-    const faults = listFaults(writeContentDirectory(t, content));
+    const errors = listErrors(writeContentDirectory(t, content));
 
-    assert.deepEqual(faults, [expectedFault]);
+    assert.deepEqual(errors, [expectedError]);
   });
 }
 
@@ -139,18 +139,18 @@ test('reports a missing file', t => {
   const contentDirectory = writeContentDirectory(t);
   rmSync(path.join(contentDirectory, 'practical-facts.yaml'));
 
-  assert.deepEqual(listFaults(contentDirectory), [
+  assert.deepEqual(listErrors(contentDirectory), [
     'practical-facts.yaml: the file does not exist',
   ]);
 });
 
-test('reports the faults of several files at once', t => {
+test('reports the errors of several files at once', t => {
   const contentDirectory = writeContentDirectory(t, {
     ...withSight({facts: []}),
     ...withEvent({town: 'dubrovnik'}),
   });
 
-  assert.equal(listFaults(contentDirectory).length, 2);
+  assert.equal(listErrors(contentDirectory).length, 2);
 });
 
 test('does not report a reference to an entry that is only invalid', t => {
@@ -159,7 +159,7 @@ test('does not report a reference to an entry that is only invalid', t => {
     ...withEvent({placeId: 'putokaz-fort'}),
   });
 
-  assert.deepEqual(listFaults(contentDirectory), [
+  assert.deepEqual(listErrors(contentDirectory), [
     `${SIGHT}, field facts: expected two to four facts`,
   ]);
 });

@@ -77,7 +77,7 @@ test('a file stays importable after its OSM object vanishes', async t => {
   });
 });
 
-test('one faulty row stores nothing', async t => {
+test('one invalid row stores nothing', async t => {
   const {importLines, selectRows} = await createCsvFixture(t, 'places');
   await assert.rejects(
     importLines('id,price_level', `${CAFE_ID},3`, 'osm-node-999,2'),
@@ -86,7 +86,7 @@ test('one faulty row stores nothing', async t => {
   assert.deepEqual(await selectRows('SELECT id FROM operator_places'), []);
 });
 
-test('a faulty row is named with its column and cause', async t => {
+test('an invalid row is named with its column and cause', async t => {
   const {importLines} = await createCsvFixture(t, 'places');
   const cases = [
     ['id,lat,lon', `${CAFE_ID},18.77,42.42`, /lat: .*outside Montenegro/],

@@ -1,13 +1,12 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
-import {mkdtempSync} from 'node:fs';
-import {rm, writeFile} from 'node:fs/promises';
-import {tmpdir} from 'node:os';
+import {writeFile} from 'node:fs/promises';
 import path from 'node:path';
-import {after, test} from 'node:test';
+import {test} from 'node:test';
 import {z} from 'zod';
 import {createNumberCell} from '../../src/importers/csv/cells.js';
 import {readCsvFile} from '../../src/importers/csv/readCsvFile.js';
+import {createTemporaryDirectory} from '../support/createTemporaryDirectory.js';
 
 const ROW_SCHEMA = z.object({
   name: z.string(),
@@ -15,8 +14,7 @@ const ROW_SCHEMA = z.object({
   note: z.string().optional(),
 });
 
-const directory = mkdtempSync(path.join(tmpdir(), 'putokaz-test-'));
-after(() => rm(directory, {recursive: true}));
+const directory = createTemporaryDirectory();
 
 async function readContent(content) {
   const filePath = path.join(directory, `${randomUUID()}.csv`);
@@ -122,7 +120,7 @@ for (const [formName, [content, message]] of Object.entries(REFUSED_FORMS)) {
   });
 }
 
-test('one error lists 20 faulty rows and counts the rest', async () => {
+test('one error lists 20 invalid rows and counts the rest', async () => {
   await assert.rejects(readContent(`name,t_max${'\na,hot'.repeat(25)}`), {
     message: /^(Row \d+, column t_max: "hot".*\n){20}More rows with errors: 5$/,
   });

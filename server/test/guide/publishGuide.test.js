@@ -10,9 +10,9 @@ import {
   BUDVA,
   buildEvent,
   buildSight,
-  createTemporaryDirectory,
   importTestContent,
 } from '../support/contentFixtures.js';
+import {createTemporaryDirectory} from '../support/createTemporaryDirectory.js';
 import {createTestDatabase} from '../support/createTestDatabase.js';
 import {validateGuide} from '../support/validateGuide.js';
 

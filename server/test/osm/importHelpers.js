@@ -1,8 +1,7 @@
-import {mkdtemp, rm} from 'node:fs/promises';
-import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {after, beforeEach} from 'node:test';
 import {importOsm} from '../../src/importers/osm/importOsm.js';
+import {createTemporaryDirectory} from '../support/createTemporaryDirectory.js';
 import {createTestDatabase} from '../support/createTestDatabase.js';
 import {
   buildCountryExtract,
@@ -31,13 +30,9 @@ export function buildArea(id, tags) {
 /** Sets up a database that is emptied before each test of the calling file. */
 export async function createImportFixture() {
   const {pool, dropSchema} = await createTestDatabase();
-  const directory = await mkdtemp(path.join(tmpdir(), 'putokaz-osm-'));
-  const filePath = path.join(directory, 'extract.osm.pbf');
+  const filePath = path.join(createTemporaryDirectory(), 'extract.osm.pbf');
   beforeEach(() => pool.query('TRUNCATE towns, operator_places CASCADE'));
-  after(async () => {
-    await dropSchema();
-    await rm(directory, {recursive: true});
-  });
+  after(dropSchema);
 
   async function importExtract(extract) {
     await writeSyntheticExtract(filePath, extract);

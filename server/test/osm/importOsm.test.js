@@ -104,7 +104,7 @@ test('removes a place that has vanished', async () => {
   ]);
 });
 
-test('keeps the id when a better-described twin appears', async () => {
+test('keeps the id when a better-described duplicate appears', async () => {
   const nodes = buildPharmacies(1);
   await importPlaces({nodes});
   const ways = [buildArea(200, {...PHARMACY, opening_hours: '24/7'})];
@@ -113,7 +113,7 @@ test('keeps the id when a better-described twin appears', async () => {
   ]);
 });
 
-test('keeps the id when its object vanishes and a twin remains', async () => {
+test('keeps the id when its object vanishes and a duplicate remains', async () => {
   const ways = [buildArea(200, {amenity: 'pharmacy'})];
   await importPlaces({nodes: buildPharmacies(1), ways});
   assert.deepEqual(listIds(await importPlaces({ways})), ['osm-node-100']);

@@ -1,23 +1,22 @@
 import assert from 'node:assert/strict';
-import {mkdtemp, readFile, rm, truncate, writeFile} from 'node:fs/promises';
-import {tmpdir} from 'node:os';
+import {readFile, rm, truncate, writeFile} from 'node:fs/promises';
 import path from 'node:path';
-import {after, test} from 'node:test';
+import {test} from 'node:test';
 import {
   getRepresentativePoint,
   isPointInRings,
 } from '../../src/osm/geometry.js';
 import {MAX_EXTRACT_BYTES} from '../../src/osm/readOsmElements.js';
 import {readOsmFeatures} from '../../src/osm/readOsmFeatures.js';
+import {createTemporaryDirectory} from '../support/createTemporaryDirectory.js';
 import {writeSyntheticMontenegro} from '../support/syntheticMontenegro.js';
 import {
   buildRectangle,
   writeSyntheticExtract,
 } from '../support/writeSyntheticExtract.js';
 
-const directory = await mkdtemp(path.join(tmpdir(), 'putokaz-osm-'));
+const directory = createTemporaryDirectory();
 const filePath = path.join(directory, 'extract.osm.pbf');
-after(() => rm(directory, {recursive: true}));
 
 async function readExtract(extract, isRelevant = () => true) {
   await writeSyntheticExtract(filePath, extract);

@@ -4,10 +4,8 @@ import path from 'node:path';
 import {afterEach, beforeEach, test} from 'node:test';
 import sharp from 'sharp';
 import {importPhotos} from '../../src/importers/photos/importPhotos.js';
-import {
-  createTemporaryDirectory,
-  importTestContent,
-} from '../support/contentFixtures.js';
+import {importTestContent} from '../support/contentFixtures.js';
+import {createTemporaryDirectory} from '../support/createTemporaryDirectory.js';
 import {createTestDatabase} from '../support/createTestDatabase.js';
 
 const VALID_ROW = 'wide.jpg,putokaz-fort,A. Author,CC0';
@@ -135,7 +133,7 @@ test('a place that the operator has hidden does not block the import', async () 
 });
 
 // prettier-ignore
-const FAULT_CASES = [
+const ERROR_CASES = [
   ['a missing file', 'absent.jpg,putokaz-fort,A,CC0', /^Row 2, column file: "absent.jpg": the file does not exist/],
   ['a file that is no image', 'text.jpg,putokaz-fort,A,CC0', /^Row 2, column file: "text.jpg": not a readable image/],
   ['a path that leaves the directory', '../outside.jpg,putokaz-fort,A,CC0', /^Row 2, column file: .* the path leaves/],
@@ -146,7 +144,7 @@ const FAULT_CASES = [
   ['a list without rows', '', /no rows below its header/],
 ];
 
-for (const [name, row, message] of FAULT_CASES) {
+for (const [name, row, message] of ERROR_CASES) {
   test(`refuses ${name}`, async () => {
     await assert.rejects(importRows(row), {name: 'InputError', message});
   });

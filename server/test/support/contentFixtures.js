@@ -1,8 +1,8 @@
-import {mkdirSync, mkdtempSync, rmSync, writeFileSync} from 'node:fs';
-import {tmpdir} from 'node:os';
+import {mkdirSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 import {stringify} from 'yaml';
 import {importContent} from '../../src/importers/content/importContent.js';
+import {createTemporaryDirectory} from './createTemporaryDirectory.js';
 
 export const PROSE = {ru: 'Текст.', en: 'Text.'};
 
@@ -78,13 +78,6 @@ export function buildPracticalFact(overrides) {
     sources: ['https://example.com'],
     ...overrides,
   };
-}
-
-/** Returns a directory that is removed when the test of `testContext` ends. */
-export function createTemporaryDirectory(testContext) {
-  const directory = mkdtempSync(path.join(tmpdir(), 'putokaz-'));
-  testContext.after(() => rmSync(directory, {recursive: true}));
-  return directory;
 }
 
 /** Writes a valid content directory. Each option is a list of entries, or a file's raw text. */

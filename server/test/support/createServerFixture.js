@@ -1,6 +1,4 @@
-import {mkdtemp, rm} from 'node:fs/promises';
-import {tmpdir} from 'node:os';
-import path from 'node:path';
+import {createTemporaryDirectory} from './createTemporaryDirectory.js';
 import {createTestDatabase} from './createTestDatabase.js';
 
 export const CAFE_ID = 'osm-node-1';
@@ -40,11 +38,8 @@ async function insertFixtureRows(pool) {
  */
 export async function createServerFixture(testContext) {
   const {pool, databaseUrl, dropSchema} = await createTestDatabase();
-  const directory = await mkdtemp(path.join(tmpdir(), 'putokaz-test-'));
-  testContext.after(async () => {
-    await dropSchema();
-    await rm(directory, {recursive: true});
-  });
+  const directory = createTemporaryDirectory(testContext);
+  testContext.after(dropSchema);
   await insertFixtureRows(pool);
   return {pool, databaseUrl, directory};
 }

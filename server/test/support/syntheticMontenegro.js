@@ -24,7 +24,7 @@ const SETTLEMENTS = [
 ];
 
 /** In ascending distance from `KOTOR_CENTER`. */
-export const KOTOR_PHARMACY_NAMES = [
+const KOTOR_PHARMACY_NAMES = [
   'Apoteka Žalfija',
   'Apoteka Lavanda',
   'Apoteka Smilje',

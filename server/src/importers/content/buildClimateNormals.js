@@ -1,3 +1,5 @@
+import {roundToDecimals} from '../../roundToDecimals.js';
+
 // The lapse rate of the standard atmosphere.
 const LAPSE_RATE_CELSIUS_PER_METER = 0.0065;
 // A smaller difference is within the error of a town's elevation.
@@ -12,7 +14,7 @@ export function buildClimateNormals(town, station) {
     ? -elevationDifference * LAPSE_RATE_CELSIUS_PER_METER
     : 0;
   const correctTemperature = temperature =>
-    Math.round((temperature + temperatureOffset) * 10) / 10;
+    roundToDecimals(temperature + temperatureOffset, 1);
 
   return {
     townId: town.id,

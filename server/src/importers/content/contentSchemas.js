@@ -1,6 +1,8 @@
 import {z} from 'zod';
 import {SUBCATEGORIES_BY_CATEGORY} from '../../categories.js';
+import {EVENT_KINDS, PARTICIPATION_MODES} from '../../events/eventEnums.js';
 import {recurrenceSchema} from '../../events/recurrenceSchema.js';
+import {PLACE_ID_FORMAT, SLUG_FORMAT} from '../../idFormats.js';
 import {isInMontenegro} from '../../outline.js';
 import {REGIONS} from '../../regions.js';
 
@@ -11,14 +13,11 @@ const textSchema = z
   .trim()
   .min(1, 'must not be empty');
 const slugSchema = textSchema
-  .max(100)
-  .regex(/^[a-z0-9]+(-[a-z0-9]+)*$/, 'expected a slug such as herceg-novi');
+  .max(SLUG_FORMAT.maxLength)
+  .regex(SLUG_FORMAT.pattern, 'expected a slug such as herceg-novi');
 const placeIdSchema = textSchema
-  .max(120)
-  .regex(
-    /^(osm-(node|way|relation)-\d+|putokaz(-[a-z0-9]+)+)$/,
-    'expected osm-node-1, osm-way-1, osm-relation-1 or putokaz-<slug>',
-  );
+  .max(PLACE_ID_FORMAT.maxLength)
+  .regex(PLACE_ID_FORMAT.pattern, PLACE_ID_FORMAT.message);
 const translationSchema = z.strictObject({ru: textSchema, en: textSchema});
 const proseSchema = z.strictObject({
   ru: textSchema.regex(/\p{Script=Cyrillic}/u, 'expected Russian text'),
@@ -90,18 +89,13 @@ export const sightSchema = createLocatedSchema({
 
 export const eventSchema = z.strictObject({
   id: slugSchema,
-  kind: z.enum([
-    'state_holiday',
-    'religious_holiday',
-    'observance',
-    'festival',
-  ]),
+  kind: z.enum(EVENT_KINDS),
   title: translationSchema,
   description: proseSchema,
   recurrence: recurrenceSchema,
   town: slugSchema.optional(),
   placeId: placeIdSchema.optional(),
-  participation: z.enum(['join', 'watch', 'both']),
+  participation: z.enum(PARTICIPATION_MODES),
   sources: sourcesSchema,
 });
 

@@ -7,10 +7,10 @@ import {
   replacePracticalFacts,
 } from '../../queries/editorialContent.js';
 import {
-  deleteUnreferencedEditorialTowns,
+  deleteUnreferencedTowns,
   demoteEditorialTowns,
   lockTowns,
-} from '../../queries/editorialTowns.js';
+} from '../../queries/towns.js';
 import {buildClimateNormals} from './buildClimateNormals.js';
 import {readContent} from './readContent.js';
 import {storeTowns} from './storeTowns.js';
@@ -44,7 +44,7 @@ export async function importContent({pool, contentDirectory}) {
     await replaceEditorialEvents(client, events);
     await replaceClimateNormals(client, climateNormals);
     await replacePracticalFacts(client, practicalFacts);
-    await deleteUnreferencedEditorialTowns(client, townIds);
+    await deleteUnreferencedTowns(client, 'editorial', townIds);
     return {
       townCount: towns.length,
       sightCount: sights.length,

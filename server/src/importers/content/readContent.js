@@ -8,12 +8,9 @@ import {
   stationSchema,
   townSchema,
 } from './contentSchemas.js';
-import {formatFault, readContentFile} from './readContentFile.js';
+import {formatEntryError, readContentFile} from './readContentFile.js';
 
-export const CONTENT_DIRECTORY = path.resolve(
-  import.meta.dirname,
-  '../../../content',
-);
+const CONTENT_DIRECTORY = path.resolve(import.meta.dirname, '../../../content');
 
 /** Merges the results of `readContentFile` for all YAML files of one subdirectory. */
 function readContentFiles(contentDirectory, directoryName, schema) {
@@ -30,38 +27,38 @@ function readContentFiles(contentDirectory, directoryName, schema) {
   return {
     entries: files.flatMap(file => file.entries),
     declaredIds: files.flatMap(file => file.declaredIds),
-    faults: files.flatMap(file => file.faults),
+    errors: files.flatMap(file => file.errors),
   };
 }
 
 /** Reports each value that occurs more than once across `fields` of all entries. */
 function findDuplicates({entries}, fields) {
   const locationsByValue = new Map();
-  const faults = [];
+  const errors = [];
   for (const entry of entries) {
     for (const field of fields) {
       for (const value of [entry[field]].flat()) {
         if (locationsByValue.has(value)) {
           const message = `duplicate ${value}, also in ${locationsByValue.get(value)}`;
-          faults.push(formatFault(entry, field, message));
+          errors.push(formatEntryError(entry, field, message));
         } else {
           locationsByValue.set(value, entry.location);
         }
       }
     }
   }
-  return faults;
+  return errors;
 }
 
 function findUnknownReferences({entries}, field, {declaredIds}, targetName) {
   return entries
     .filter(entry => entry[field] && !declaredIds.includes(entry[field]))
     .map(entry =>
-      formatFault(entry, field, `unknown ${targetName} ${entry[field]}`),
+      formatEntryError(entry, field, `unknown ${targetName} ${entry[field]}`),
     );
 }
 
-/** Reads and validates all editorial content. Throws one `InputError` that lists every fault. */
+/** Reads and validates all editorial content. Throws one `InputError` that lists every error. */
 export function readContent(contentDirectory = CONTENT_DIRECTORY) {
   const readFile = (fileName, schema) =>
     readContentFile(contentDirectory, fileName, schema);
@@ -71,9 +68,9 @@ export function readContent(contentDirectory = CONTENT_DIRECTORY) {
   const events = readContentFiles(contentDirectory, 'events', eventSchema);
   const practicalFacts = readFile('practical-facts.yaml', practicalFactSchema);
 
-  const faults = [
+  const errors = [
     ...[towns, stations, sights, events, practicalFacts].flatMap(
-      file => file.faults,
+      file => file.errors,
     ),
     ...findDuplicates(towns, ['id', 'osmId']),
     ...findDuplicates(stations, ['id']),
@@ -85,12 +82,12 @@ export function readContent(contentDirectory = CONTENT_DIRECTORY) {
     ...findUnknownReferences(events, 'town', towns, 'town'),
     ...findUnknownReferences(events, 'placeId', sights, 'sight'),
   ];
-  if (faults.length === 0 && towns.entries.length === 0) {
-    faults.push('towns.yaml: expected at least one town');
+  if (errors.length === 0 && towns.entries.length === 0) {
+    errors.push('towns.yaml: expected at least one town');
   }
-  if (faults.length > 0) {
+  if (errors.length > 0) {
     throw new InputError(
-      [`Invalid content in ${contentDirectory}:`, ...faults].join('\n  '),
+      [`Invalid content in ${contentDirectory}:`, ...errors].join('\n  '),
     );
   }
   return {

@@ -2,8 +2,8 @@ import {existsSync, readFileSync} from 'node:fs';
 import path from 'node:path';
 import {parse} from 'yaml';
 
-/** Formats one fault of an entry returned by `readContentFile`. */
-export function formatFault({location}, field, message) {
+/** Formats one error of an entry returned by `readContentFile`. */
+export function formatEntryError({location}, field, message) {
   return `${location}${field ? `, field ${field}` : ''}: ${message}`;
 }
 
@@ -34,14 +34,14 @@ function parseYamlList(filePath) {
 /**
  * Reads the YAML list `fileName` and validates each item with `schema`.
  *
- * @returns {{entries: object[], declaredIds: string[], faults: string[]}} Each
+ * @returns {{entries: object[], declaredIds: string[], errors: string[]}} Each
  *   valid entry gains a `location`; `declaredIds` also has the ids of invalid ones.
  */
 export function readContentFile(contentDirectory, fileName, schema) {
   const {items = [], reason} = parseYamlList(
     path.join(contentDirectory, fileName),
   );
-  const faults = reason ? [`${fileName}: ${reason}`] : [];
+  const errors = reason ? [`${fileName}: ${reason}`] : [];
   const entries = [];
 
   items.forEach((item, index) => {
@@ -51,10 +51,14 @@ export function readContentFile(contentDirectory, fileName, schema) {
       entries.push({...data, location});
     }
     for (const issue of error?.issues ?? []) {
-      faults.push(
-        formatFault({location}, formatFieldPath(issue.path), issue.message),
+      errors.push(
+        formatEntryError(
+          {location},
+          formatFieldPath(issue.path),
+          issue.message,
+        ),
       );
     }
   });
-  return {entries, declaredIds: items.map(item => item?.id), faults};
+  return {entries, declaredIds: items.map(item => item?.id), errors};
 }

@@ -1,8 +1,8 @@
 import {
-  listTownIdentities,
+  listTowns,
   renameTown,
   upsertEditorialTown,
-} from '../../queries/editorialTowns.js';
+} from '../../queries/towns.js';
 
 /**
  * Returns the id that the stored row needs so that `towns` can be upserted by id.
@@ -28,7 +28,7 @@ function getTargetId(storedTown, towns, storedTowns) {
 
 /** Upserts the editorial `towns`, taking over the rows that the OSM importer made for them. */
 export async function storeTowns(client, towns) {
-  const storedTowns = await listTownIdentities(client);
+  const storedTowns = await listTowns(client);
   const renames = storedTowns
     .map(storedTown => ({
       oldId: storedTown.id,

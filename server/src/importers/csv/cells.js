@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {PLACE_ID_FORMAT, SLUG_FORMAT} from '../../idFormats.js';
 import {sanitizeLine} from '../../sanitizeText.js';
 
 // No column holds a number of 1,000 or more, so a separator is always decimal.
@@ -50,23 +51,18 @@ export function createEnumCell(values) {
   ).pipe(z.enum(values, `expected one of ${values.join(', ')}`));
 }
 
-function createIdCell(pattern, maxLength, message) {
+function createIdCell({pattern, maxLength, message}) {
   return createParsedCell(text => text.toLowerCase()).pipe(
     createTextCell(maxLength).regex(pattern, message),
   );
 }
 
-export const slugCell = createIdCell(
-  /^[a-z0-9]+(-[a-z0-9]+)*$/,
-  100,
-  'expected Latin letters, digits and hyphens, such as summer-2027',
-);
+export const slugCell = createIdCell({
+  ...SLUG_FORMAT,
+  message: 'expected Latin letters, digits and hyphens, such as summer-2027',
+});
 
-export const placeIdCell = createIdCell(
-  /^(osm-(node|way|relation)-\d+|putokaz(-[a-z0-9]+)+)$/,
-  120,
-  'expected osm-node-1, osm-way-1, osm-relation-1 or putokaz-<slug>',
-);
+export const placeIdCell = createIdCell(PLACE_ID_FORMAT);
 
 export const booleanCell = createParsedCell((text, context) => {
   const word = text.toLowerCase();

@@ -7,7 +7,7 @@ import {
   createUrlCell,
   slugCell,
 } from './cells.js';
-import {mapRows} from './csvProblems.js';
+import {mapRows} from './rowErrors.js';
 import {dateCell} from './dateCells.js';
 import {
   assertDateOrder,

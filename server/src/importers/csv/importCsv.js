@@ -1,9 +1,8 @@
 import {z} from 'zod';
 import {runInTransaction} from '../../database/runInTransaction.js';
 import {InputError} from '../../InputError.js';
-import {lockTowns} from '../../queries/editorialTowns.js';
-import {listTownLocations} from '../../queries/operatorPlaces.js';
-import {quoteValue} from './csvProblems.js';
+import {listTowns, lockTowns} from '../../queries/towns.js';
+import {quoteValue} from './rowErrors.js';
 import {AD_COLUMNS, importAdRows} from './importAdRows.js';
 import {EVENT_COLUMNS, importEventRows} from './importEventRows.js';
 import {FORECAST_COLUMNS, importForecastRows} from './importForecastRows.js';
@@ -45,9 +44,9 @@ export async function importCsv({
   }
 
   await runInTransaction(pool, async client => {
-    // Also serialises imports, so the rows are validated against settled data.
+    // Also serialises imports, so the rows are validated against data that no other import is changing.
     await lockTowns(client);
-    const towns = await listTownLocations(client);
+    const towns = await listTowns(client);
     if (towns.length === 0) {
       throw new InputError(
         'The database has no towns. Run "npm run import:content" first.',

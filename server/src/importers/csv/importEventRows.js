@@ -1,3 +1,4 @@
+import {EVENT_KINDS, PARTICIPATION_MODES} from '../../events/eventEnums.js';
 import {
   deleteOperatorEvents,
   insertOperatorEvents,
@@ -12,7 +13,7 @@ import {
   placeIdCell,
   slugCell,
 } from './cells.js';
-import {mapRows, RowError} from './csvProblems.js';
+import {mapRows, RowError} from './rowErrors.js';
 import {dateCell} from './dateCells.js';
 import {
   assertDateOrder,
@@ -22,12 +23,6 @@ import {
   deriveId,
 } from './rowChecks.js';
 
-const EVENT_KINDS = [
-  'state_holiday',
-  'religious_holiday',
-  'observance',
-  'festival',
-];
 const EVENT_DEFAULTS = {kind: 'festival', desc_ru: '', desc_en: ''};
 
 export const EVENT_COLUMNS = {
@@ -41,7 +36,7 @@ export const EVENT_COLUMNS = {
   end_date: dateCell.optional(),
   town_id: createLineCell(120).optional(),
   place_id: placeIdCell.optional(),
-  participation: createEnumCell(['join', 'watch', 'both']).optional(),
+  participation: createEnumCell(PARTICIPATION_MODES).optional(),
   is_deleted: booleanCell.optional(),
 };
 

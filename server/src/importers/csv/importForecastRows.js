@@ -1,6 +1,6 @@
 import {listTownNormals, upsertForecasts} from '../../queries/forecasts.js';
 import {createLineCell, createNumberCell} from './cells.js';
-import {mapRows, RowError} from './csvProblems.js';
+import {mapRows, RowError} from './rowErrors.js';
 import {dateCell} from './dateCells.js';
 import {createTownResolver, createUniquenessCheck} from './rowChecks.js';
 

@@ -19,7 +19,7 @@ import {
   placeIdCell,
   priceLevelCell,
 } from './cells.js';
-import {mapRows, RowError} from './csvProblems.js';
+import {mapRows, RowError} from './rowErrors.js';
 import {
   assertPresent,
   createTownResolver,

@@ -12,7 +12,7 @@ import {
   priceLevelCell,
   slugCell,
 } from './cells.js';
-import {mapRows, RowError} from './csvProblems.js';
+import {mapRows, RowError} from './rowErrors.js';
 import {timestampCell} from './dateCells.js';
 import {createUniquenessCheck, deriveId} from './rowChecks.js';
 

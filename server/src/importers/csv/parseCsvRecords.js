@@ -1,7 +1,7 @@
 import {CsvError, parse} from 'csv-parse/sync';
 import {InputError} from '../../InputError.js';
 import {sanitizeText} from '../../sanitizeText.js';
-import {RowError} from './csvProblems.js';
+import {RowError} from './rowErrors.js';
 
 const MAX_ROW_COUNT = 50_000;
 const MAX_LINE_LENGTH = 20_000;

@@ -1,6 +1,6 @@
 import {readFile, stat} from 'node:fs/promises';
 import {InputError} from '../../InputError.js';
-import {mapRows, quoteValue, RowError} from './csvProblems.js';
+import {mapRows, quoteValue, RowError} from './rowErrors.js';
 import {findColumnName, parseCsvRecords} from './parseCsvRecords.js';
 
 const MAX_FILE_SIZE_BYTES = 10_000_000;
@@ -101,7 +101,7 @@ function readRow({rowNumber, cells}, header, rowSchema) {
  *
  * `rowSchema` is a zod object with one key per column. It receives trimmed
  * strings, and `undefined` for an empty cell. A column that the schema lacks is
- * an error. Every fault is an `InputError` that names the row and the column.
+ * an error. Every error is an `InputError` that names the row and the column.
  *
  * @returns {Promise<{rowNumber: number, values: object}[]>}
  */

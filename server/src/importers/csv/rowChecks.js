@@ -1,5 +1,5 @@
 import {createHash} from 'node:crypto';
-import {quoteValue, RowError} from './csvProblems.js';
+import {quoteValue, RowError} from './rowErrors.js';
 
 const DIGEST_LENGTH = 16;
 
@@ -48,7 +48,11 @@ export function createTownResolver(towns) {
       return text;
     }
     const matchingIds = towns
-      .filter(town => town.names.some(name => name.toLowerCase() === text))
+      .filter(town =>
+        [town.name, town.nameRu, town.nameEn].some(
+          name => name.toLowerCase() === text,
+        ),
+      )
       .map(town => town.id);
     if (matchingIds.length === 1) {
       return matchingIds[0];

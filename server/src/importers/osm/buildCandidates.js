@@ -3,11 +3,11 @@ import {getExtentMeters} from '../../osm/geometry.js';
 import {getSubcategory} from './getSubcategory.js';
 import {isClutter} from './isClutter.js';
 import {buildNames} from './names/buildNames.js';
-import {foldText} from './names/cleanName.js';
+import {foldText} from './names/foldText.js';
 import {getNameKey} from './names/getNameKey.js';
 import {splitGenericTerm} from './names/splitGenericTerm.js';
 
-// A candidate is one OSM object, or one editorial sight, before twins are merged.
+// A candidate is one OSM object, or one editorial sight, before duplicates are merged.
 
 function buildCandidate(feature, subcategory) {
   const names = subcategory && buildNames(feature.tags, subcategory);

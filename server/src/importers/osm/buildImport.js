@@ -9,7 +9,7 @@ import {buildPlace} from './buildPlace.js';
 import {createAddressBuilder} from './createAddressBuilder.js';
 import {createMunicipalityLocator} from './createMunicipalityLocator.js';
 import {createTownLocator} from './createTownLocator.js';
-import {mergeTwins} from './mergeTwins.js';
+import {mergeDuplicates} from './mergeDuplicates.js';
 import {selectOsmTowns} from './selectOsmTowns.js';
 
 function isSettlement({subcategory}) {
@@ -29,7 +29,7 @@ export function buildImport(
     country.placeFeatures,
     new Set([...editorialSights.map(sight => sight.id), ...townOsmIds]),
   ).filter(candidate => isPointInRings(candidate, country.borderRings));
-  const clusters = mergeTwins(
+  const clusters = mergeDuplicates(
     candidates,
     editorialSights.map(sight =>
       buildEditorialCandidate(sight, country.wikidataById),
@@ -40,7 +40,7 @@ export function buildImport(
   const findMunicipalityCode = createMunicipalityLocator(
     country.municipalities,
   );
-  const osmTowns = selectOsmTowns(mergeTwins(settlements, []), {
+  const osmTowns = selectOsmTowns(mergeDuplicates(settlements, []), {
     storedTowns,
     findMunicipalityCode,
   });

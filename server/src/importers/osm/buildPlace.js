@@ -1,3 +1,4 @@
+import {roundToDecimals} from '../../roundToDecimals.js';
 import {sanitizeLine} from '../../sanitizeText.js';
 import {getAcceptsCards, getPhone, getWebsite} from './contactDetails.js';
 import {hasWifi} from './getSubcategory.js';
@@ -29,11 +30,7 @@ function getProminence({category, subcategory}, tags) {
   return isProminent ? 1 : 0;
 }
 
-function roundCoordinate(degrees) {
-  return Number(degrees.toFixed(COORDINATE_DECIMAL_COUNT));
-}
-
-/** The `osm_places` row of a cluster of twins. The best member's tags win; the others fill the gaps. */
+/** The `osm_places` row of a cluster of duplicates. The best member's tags win; the others fill the gaps. */
 export function buildPlace({id, cluster, findTown, buildAddress}) {
   const {anchor, members} = cluster;
   const mainMember =
@@ -61,8 +58,8 @@ export function buildPlace({id, cluster, findTown, buildAddress}) {
     nameEn: names.en,
     nameLocal: names.local,
     aliases: listAliases(tagSets, names),
-    lat: roundCoordinate(mainMember.lat),
-    lon: roundCoordinate(mainMember.lon),
+    lat: roundToDecimals(mainMember.lat, COORDINATE_DECIMAL_COUNT),
+    lon: roundToDecimals(mainMember.lon, COORDINATE_DECIMAL_COUNT),
     townId: town.id,
     address: buildAddress(anchor, tags, town),
     phone: getPhone(tags),

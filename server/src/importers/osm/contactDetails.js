@@ -18,7 +18,7 @@ const MAX_WEBSITE_LENGTH = 150;
 const TRACKING_PARAMETER_PATTERN = /^(utm_|fbclid|gclid|igsh)/;
 
 /** One dialable number: `+382 32 123 456`, a short code such as `19891`, or a foreign number. Otherwise null. */
-export function normalizePhone(text) {
+function normalizePhone(text) {
   const [firstNumber] = text.normalize('NFKC').split(/[;,]|(?<=\d{2} ?)(?=\+)/);
   const digits = firstNumber
     .replace(/^[^\d+]*(\++|00)/, '+')
@@ -32,7 +32,7 @@ export function normalizePhone(text) {
 }
 
 /** An http or https URL without tracking parameters, or null. */
-export function normalizeWebsite(text) {
+function normalizeWebsite(text) {
   const [address] = text.trim().split(/[;\s]/);
   const urlText = /^https?:\/\//i.test(address) ? address : `http://${address}`;
   if (!URL.canParse(urlText)) {

@@ -1,8 +1,8 @@
-import {transliterateToLatin} from '../../osm/latinName.js';
 import {findNearest, getDistanceMeters} from '../../osm/geometry.js';
+import {transliterateToLatin} from '../../osm/latinName.js';
 import {createProximityIndex} from './createProximityIndex.js';
-import {getLocalName} from './names/taggedNames.js';
 import {cleanName} from './names/cleanName.js';
+import {getLocalName} from './names/taggedNames.js';
 
 const MAX_STREET_DISTANCE_METERS = 50;
 const MAX_LOCALITY_DISTANCE_METERS = 2000;

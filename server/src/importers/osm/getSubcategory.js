@@ -1,6 +1,6 @@
 import {getCategory} from '../../categories.js';
 import {getExtentMeters} from '../../osm/geometry.js';
-import {foldText} from './names/cleanName.js';
+import {foldText} from './names/foldText.js';
 import {splitGenericTerm} from './names/splitGenericTerm.js';
 import {getTaggedName} from './names/taggedNames.js';
 

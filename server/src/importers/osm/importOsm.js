@@ -1,14 +1,16 @@
 import {runInTransaction} from '../../database/runInTransaction.js';
 import {InputError} from '../../InputError.js';
-import {lockTowns} from '../../queries/editorialTowns.js';
 import {
-  deleteUnreferencedOsmTowns,
   listEditorialSights,
   listOsmPlaces,
-  listTowns,
   replaceOsmPlaces,
-  upsertOsmTowns,
 } from '../../queries/osmImport.js';
+import {
+  deleteUnreferencedTowns,
+  listTowns,
+  lockTowns,
+  upsertOsmTowns,
+} from '../../queries/towns.js';
 import {buildImport} from './buildImport.js';
 import {readCountry} from './readCountry.js';
 
@@ -52,8 +54,9 @@ export async function importOsm({pool, filePath}) {
 
     await upsertOsmTowns(client, osmTowns);
     await replaceOsmPlaces(client, places);
-    await deleteUnreferencedOsmTowns(
+    await deleteUnreferencedTowns(
       client,
+      'osm',
       osmTowns.map(town => town.id),
     );
     return {

@@ -1,6 +1,6 @@
 import {hasWifi} from './getSubcategory.js';
 import {isSightClutter} from './isSightClutter.js';
-import {foldText} from './names/cleanName.js';
+import {foldText} from './names/foldText.js';
 import {getTaggedName} from './names/taggedNames.js';
 import {isDocumented} from './notability.js';
 

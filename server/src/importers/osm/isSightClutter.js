@@ -1,6 +1,6 @@
-import {foldText} from './names/cleanName.js';
 import {translateWords} from './names/commonWords.js';
 import {isForeignText} from './names/detectLanguage.js';
+import {foldText} from './names/foldText.js';
 import {splitGenericTerm} from './names/splitGenericTerm.js';
 import {
   getEnglishName,

@@ -1,4 +1,4 @@
-import {foldText} from './names/cleanName.js';
+import {foldText} from './names/foldText.js';
 
 /** Evidence that visitors know the object: an article, or a name in their language. */
 export function isNotable(tags) {

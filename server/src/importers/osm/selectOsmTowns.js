@@ -1,5 +1,5 @@
 import {findNearest, getDistanceMeters} from '../../osm/geometry.js';
-import {foldText, listFoldedWords} from './names/cleanName.js';
+import {foldText, listFoldedWords} from './names/foldText.js';
 import {listAliases} from './names/listAliases.js';
 
 const SAME_TOWN_RADIUS_METERS = 3000;

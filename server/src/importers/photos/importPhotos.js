@@ -6,7 +6,7 @@ import {InputError} from '../../InputError.js';
 import {listPhotoPlaceIds, replacePhotos} from '../../queries/photos.js';
 import {sanitizeLine} from '../../sanitizeText.js';
 import {createLineCell} from '../csv/cells.js';
-import {quoteValue, RowError} from '../csv/csvProblems.js';
+import {quoteValue, RowError} from '../csv/rowErrors.js';
 import {readCsvFile} from '../csv/readCsvFile.js';
 import {resizePhoto} from './resizePhoto.js';
 
@@ -20,7 +20,7 @@ function isInDirectory(directory, filePath) {
 }
 
 /** Returns why `fileName` cannot be read from `photoDirectory`, or null. */
-function findFileFault(photoDirectory, fileName) {
+function findFileError(photoDirectory, fileName) {
   const filePath = path.resolve(photoDirectory, fileName);
   if (!isInDirectory(photoDirectory, filePath)) {
     return 'the path leaves the photo directory';
@@ -36,7 +36,7 @@ function findFileFault(photoDirectory, fileName) {
 function createRowSchema(photoDirectory, placeIds) {
   return z.object({
     file: z.string().superRefine((fileName, context) => {
-      const message = findFileFault(photoDirectory, fileName);
+      const message = findFileError(photoDirectory, fileName);
       if (message) {
         context.addIssue(message);
       }

@@ -1,5 +1,5 @@
 import {getCategory} from '../../../categories.js';
-import {foldText} from './cleanName.js';
+import {foldText} from './foldText.js';
 import {
   DEFAULT_SPELLING_BY_SUBCATEGORY,
   GENERIC_TERMS,

@@ -1,4 +1,3 @@
-import {hasCyrillic} from '../../../osm/latinName.js';
 import {sanitizeLine} from '../../../sanitizeText.js';
 
 const QUOTED_TEXT_PATTERN =
@@ -52,30 +51,4 @@ export function cleanName(text) {
   // A name such as `iDEA` or `dm` is a logo.
   const isLogo = /^\p{Ll}(\p{Lu}|\p{Ll}?$)/u.test(name);
   return isLogo ? name : capitalize(convertAllCaps(name));
-}
-
-/** Cyrillic without Latin words or the letters that only Serbian and Ukrainian have. */
-export function isRussianText(text) {
-  const textWithoutNumerals = text.replace(/\b[IVX]+\b|\d+[A-Z]\b/g, '');
-  return hasCyrillic(text) && !/[a-zђћљњџјіїєґ]/i.test(textWithoutNumerals);
-}
-
-export function isLatinText(text) {
-  return !/(?!\p{Script=Latin})\p{L}/u.test(text);
-}
-
-/** Lower case ASCII words; `đ` and `dj` are the same. */
-export function listFoldedWords(text) {
-  return (
-    text
-      .toLowerCase()
-      .replace(/đ/g, 'dj')
-      .normalize('NFD')
-      .replace(/[\p{M}'’]/gu, '')
-      .match(/[\p{L}\d]+/gu) ?? []
-  );
-}
-
-export function foldText(text) {
-  return listFoldedWords(text).join(' ');
 }

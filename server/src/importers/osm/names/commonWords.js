@@ -1,4 +1,4 @@
-import {foldText} from './cleanName.js';
+import {foldText} from './foldText.js';
 import {transcribeToRussian} from './transcribeToRussian.js';
 
 // Words and phrases inside names, in the grammatical case in which they occur there.

@@ -1,3 +1,5 @@
+import {hasCyrillic} from '../../../osm/latinName.js';
+
 // Spellings and words that Montenegrin lacks: its transcription would garble English, German or Italian.
 const FOREIGN_SPELLING_PATTERN =
   /[wxy]|th|gh|ch|ck[se]?\b|ee|oo|ou|oa|ui|([b-df-hk-np-tz])\1|tion|ing\b/i;
@@ -19,4 +21,14 @@ export function isForeignText(text) {
       !MONTENEGRIN_LETTER_PATTERN.test(text) &&
       !isAlbanianText(text))
   );
+}
+
+/** Cyrillic without Latin words or the letters that only Serbian and Ukrainian have. */
+export function isRussianText(text) {
+  const textWithoutNumerals = text.replace(/\b[IVX]+\b|\d+[A-Z]\b/g, '');
+  return hasCyrillic(text) && !/[a-zђћљњџјіїєґ]/i.test(textWithoutNumerals);
+}
+
+export function isLatinText(text) {
+  return !/(?!\p{Script=Latin})\p{L}/u.test(text);
 }

@@ -1,6 +1,6 @@
 import {getCategory} from '../../../categories.js';
-import {foldText, listFoldedWords} from './cleanName.js';
 import {translateDedication} from './dedications.js';
+import {foldText, listFoldedWords} from './foldText.js';
 import {splitGenericTerm} from './splitGenericTerm.js';
 
 // prettier-ignore

@@ -1,4 +1,4 @@
-import {foldText} from './cleanName.js';
+import {foldText} from './foldText.js';
 
 /** The name of a place that has none of its own: Russian, English and Montenegrin. */
 // prettier-ignore
@@ -59,7 +59,7 @@ export function isKindName(name, subcategory) {
   );
 }
 
-// Mappers spell each bank in many ways, which would hide twins and read as different banks.
+// Mappers spell each bank in many ways, which would hide duplicates and read as different banks.
 const BANK_SPELLINGS = [
   [/^(ckb|crnogorska? komerci)/, 'CKB'],
   [/^nlb/, 'NLB Banka'],

@@ -1,5 +1,6 @@
-import {cleanName, foldText} from './cleanName.js';
 import {transliterateToLatin} from '../../../osm/latinName.js';
+import {cleanName} from './cleanName.js';
+import {foldText} from './foldText.js';
 
 // prettier-ignore
 const ALIAS_KEYS = [

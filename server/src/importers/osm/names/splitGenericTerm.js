@@ -1,4 +1,4 @@
-import {foldText} from './cleanName.js';
+import {foldText} from './foldText.js';
 import {GENERIC_TERMS} from './genericTerms.js';
 
 const MAX_TERM_WORD_COUNT = 5;

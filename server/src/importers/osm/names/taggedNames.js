@@ -1,6 +1,6 @@
 import {getLatinName, transliterateToLatin} from '../../../osm/latinName.js';
-import {cleanName, isLatinText, isRussianText} from './cleanName.js';
-import {isAlbanianText} from './detectLanguage.js';
+import {cleanName} from './cleanName.js';
+import {isAlbanianText, isLatinText, isRussianText} from './detectLanguage.js';
 import {isKindName} from './kindNames.js';
 
 // Each getter returns a cleaned name in the expected script, or null unless it says otherwise.

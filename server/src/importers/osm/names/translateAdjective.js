@@ -1,4 +1,5 @@
-import {capitalize, foldText} from './cleanName.js';
+import {capitalize} from './cleanName.js';
+import {foldText} from './foldText.js';
 import {ADJECTIVES} from './genericTerms.js';
 import {transcribeToRussian} from './transcribeToRussian.js';
 

@@ -125,7 +125,10 @@ function translateInnerTerm(name, isFittingTerm) {
     return null;
   }
   const words = translateWords(specificName);
-  return {ru: `${start.ru} ${words.ru}`, en: `${start.en} ${words.en}`};
+  return {
+    ru: `${start.ru} ${words.ru}`,
+    en: words.isHalfTranslated ? name : `${start.en} ${words.en}`,
+  };
 }
 
 /**

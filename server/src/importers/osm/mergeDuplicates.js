@@ -100,7 +100,7 @@ function hasSameWikidataItem(anchor, candidate) {
   );
 }
 
-function isTwin(anchor, candidate) {
+function isDuplicate(anchor, candidate) {
   if (hasSameWikidataItem(anchor, candidate)) {
     return true;
   }
@@ -127,7 +127,7 @@ function isTwin(anchor, candidate) {
   );
 }
 
-/** No twin of `candidate` is further away than this plus the twin's own search radius. */
+/** No duplicate of `candidate` is farther away than this plus the duplicate's own search radius. */
 function getSearchRadiusMeters(candidate) {
   return Math.max(
     getRadiusMeters(candidate),
@@ -164,7 +164,7 @@ function compareCandidates(first, second) {
  * are OSM candidates, best first; `anchor` is the editorial sight or the first
  * member. Each member matches the anchor itself, so a row of shops never chains.
  */
-export function mergeTwins(osmCandidates, editorialCandidates) {
+export function mergeDuplicates(osmCandidates, editorialCandidates) {
   const sortedCandidates = osmCandidates.toSorted(compareCandidates);
   const listNearby = createProximityIndex(
     [...editorialCandidates, ...sortedCandidates],
@@ -180,17 +180,20 @@ export function mergeTwins(osmCandidates, editorialCandidates) {
     editorialCandidates.map(anchor => [anchor, []]),
   );
 
-  function findTwinAnchor(candidate) {
+  function findDuplicateAnchor(candidate) {
     const anchors = listNearby(
       candidate,
       getSearchRadiusMeters(candidate),
-    ).filter(other => membersByAnchor.has(other) && isTwin(other, candidate));
+    ).filter(
+      other => membersByAnchor.has(other) && isDuplicate(other, candidate),
+    );
     return findNearest(candidate, anchors);
   }
 
   for (const candidate of sortedCandidates) {
     const anchor =
-      editorialAnchorsByOsmId.get(candidate.id) ?? findTwinAnchor(candidate);
+      editorialAnchorsByOsmId.get(candidate.id) ??
+      findDuplicateAnchor(candidate);
     if (anchor) {
       membersByAnchor.get(anchor).push(candidate);
     } else {

@@ -12,9 +12,12 @@ export async function lockTowns(client) {
   await client.query('LOCK TABLE towns IN SHARE ROW EXCLUSIVE MODE');
 }
 
-export async function listTownIdentities(client) {
+export async function listTowns(client) {
   const {rows} = await client.query(
-    'SELECT id, source, osm_id AS "osmId" FROM towns',
+    `SELECT id, source, osm_id AS "osmId", name, name_ru AS "nameRu", name_en AS "nameEn",
+       aliases, lat, lon, municipality_code AS "municipalityCode",
+       is_municipal_seat AS "isMunicipalSeat"
+     FROM towns ORDER BY id COLLATE "C"`,
   );
   return rows;
 }
@@ -68,18 +71,33 @@ export async function upsertEditorialTown(client, town) {
   );
 }
 
-export async function deleteUnreferencedEditorialTowns(client, retainedIds) {
+export async function upsertOsmTowns(client, towns) {
+  await client.query(
+    `INSERT INTO towns (id, source, osm_id, name, name_ru, name_en, aliases, lat, lon,
+       municipality_code)
+     SELECT id, 'osm', "osmId", name, "nameRu", "nameEn", aliases, lat, lon, "municipalityCode"
+     FROM json_to_recordset($1) AS town(id text, "osmId" text, name text, "nameRu" text,
+       "nameEn" text, aliases text[], lat float8, lon float8, "municipalityCode" text)
+     ON CONFLICT (id) DO UPDATE SET osm_id = excluded.osm_id, name = excluded.name,
+       name_ru = excluded.name_ru, name_en = excluded.name_en, aliases = excluded.aliases,
+       lat = excluded.lat, lon = excluded.lon, municipality_code = excluded.municipality_code`,
+    [JSON.stringify(towns)],
+  );
+}
+
+/** Deletes the towns of `source` outside `retainedIds`, unless a row refers to them. */
+export async function deleteUnreferencedTowns(client, source, retainedIds) {
   const referencedIds = REFERENCING_TABLES.map(
     table => `SELECT town_id FROM ${table} WHERE town_id IS NOT NULL`,
   ).join(' UNION ');
   await client.query(
     `DELETE FROM towns
-     WHERE source = 'editorial' AND id <> ALL($1) AND id NOT IN (${referencedIds})`,
-    [retainedIds],
+     WHERE source = $1 AND id <> ALL($2) AND id NOT IN (${referencedIds})`,
+    [source, retainedIds],
   );
 }
 
-/** Hands the editorial towns outside `retainedIds` to the OSM importer, and returns their ids. */
+/** Changes the source of the editorial towns outside `retainedIds` to `osm`, and returns their ids. */
 export async function demoteEditorialTowns(client, retainedIds) {
   const {rows} = await client.query(
     `UPDATE towns SET source = 'osm', is_municipal_seat = false

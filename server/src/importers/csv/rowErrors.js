@@ -1,7 +1,7 @@
 import {InputError} from '../../InputError.js';
 import {sanitizeLine} from '../../sanitizeText.js';
 
-const MAX_LISTED_PROBLEM_COUNT = 20;
+const MAX_LISTED_ERROR_COUNT = 20;
 const MAX_QUOTED_LENGTH = 60;
 
 /** Quotes a cell for an error message. */
@@ -12,14 +12,14 @@ export function quoteValue(value) {
     : `"${text}"`;
 }
 
-/** A fault in one row. `column` is a name or a 1-based number, and is absent for the whole row. */
+/** An error in one row. `column` is a name or a 1-based number, and is absent for the whole row. */
 export class RowError extends InputError {
   constructor({rowNumber, column, reason}) {
     super(`Row ${rowNumber}${column ? `, column ${column}` : ''}: ${reason}`);
   }
 }
 
-/** Maps `rows`, and throws one `InputError` that lists the `RowError` of every faulty row. */
+/** Maps `rows`, and throws one `InputError` that lists the `RowError` of every invalid row. */
 export function mapRows(rows, convertRow) {
   const messages = [];
   const results = [];
@@ -33,8 +33,8 @@ export function mapRows(rows, convertRow) {
       messages.push(error.message);
     }
   }
-  if (messages.length > MAX_LISTED_PROBLEM_COUNT) {
-    const omittedCount = messages.splice(MAX_LISTED_PROBLEM_COUNT).length;
+  if (messages.length > MAX_LISTED_ERROR_COUNT) {
+    const omittedCount = messages.splice(MAX_LISTED_ERROR_COUNT).length;
     messages.push(`More rows with errors: ${omittedCount}`);
   }
   if (messages.length > 0) {

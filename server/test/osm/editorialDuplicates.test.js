@@ -43,7 +43,7 @@ for (const [description, {sight, nodes}] of Object.entries(TWIN_CASES)) {
   });
 }
 
-test("gives an editorial sight its OSM twin's hours under its own name", async () => {
+test("gives an editorial sight its OSM duplicate's hours under its own name", async () => {
   await importPlaces({});
   await insertEditorialSight({id: 'putokaz-galeb'});
   const tags = {
