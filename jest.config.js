@@ -19,6 +19,14 @@ module.exports = {
   testMatch: ['<rootDir>/__tests__/**/*.test.js'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setUpJest.js'],
+  moduleNameMapper: {
+    // Metro resolves the scale suffix of the marker images; Jest does not.
+    '^\\./([\\w-]+)\\.png$': './$1@3x.png',
+    // The sources that Metro bundles. In the CommonJS build, gesture callbacks do not become worklets.
+    '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   transformIgnorePatterns: [
     `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
   ],

@@ -56,6 +56,11 @@ function createArtifacts() {
   return {
     archivesByUrl,
 
+    removeArtifacts() {
+      entriesById.clear();
+      archivesByUrl.clear();
+    },
+
     getManifest: () => ({
       bundle: entriesById.get('guide') ?? null,
       regions: regions.flatMap(({id}) => entriesById.get(id) ?? []),

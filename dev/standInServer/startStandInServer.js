@@ -74,8 +74,17 @@ async function startStandInServer({
     next();
   }
 
-  publishGuide(guide);
-  regions.forEach(({id}) => artifacts.publishRegion(id));
+  /** Returns to the state at start, with `nextGuide` as version 1 of the guide. */
+  function resetState(nextGuide = guide) {
+    setMode('normal');
+    requests.length = 0;
+    submittedReviews.length = 0;
+    artifacts.removeArtifacts();
+    publishGuide(nextGuide);
+    regions.forEach(({id}) => artifacts.publishRegion(id));
+  }
+
+  resetState();
 
   const server = express()
     .use(allowCrossOrigin, logRequest, applyMode, express.json())
@@ -101,6 +110,7 @@ async function startStandInServer({
   return {
     baseUrl: `http://${HOST}:${server.address().port}`,
     setMode,
+    resetState,
     publishGuide,
     publishRegion: artifacts.publishRegion,
     requests,
