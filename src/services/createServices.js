@@ -5,7 +5,6 @@ import {createDownloadManager} from './downloads/createDownloadManager';
 import {createGuideService} from './guide/createGuideService';
 import {clearOriginTownOnArrival} from './location/clearOriginTownOnArrival';
 import {createLocationService} from './location/createLocationService';
-import {logger} from './logger';
 import {createBlankTile} from './map/createBlankTile';
 import {createOwnReviewService} from './reviews/createOwnReviewService';
 import {createReviewService} from './reviews/createReviewService';
@@ -67,13 +66,9 @@ export function createServices(platform) {
   function handleAppStateChange(nextAppState) {
     if (nextAppState === 'active') {
       time.refreshTime();
-      location
-        .resumeTracking()
-        .catch(error =>
-          logger.warn('Failed to resume location tracking', error),
-        );
+      location.resumeTracking();
     } else if (nextAppState === 'background') {
-      location.stopTracking();
+      location.pauseTracking();
     }
   }
 

@@ -54,6 +54,7 @@ export function createLocationService({
     onError: handleError,
   });
   let hasRequestedPermission = false;
+  let isPaused = false;
   let lastFix = null;
   let storedFixTime = 0;
   let lastActivityTime = 0;
@@ -148,16 +149,31 @@ export function createLocationService({
     }
   }
 
+  function pauseTracking() {
+    isPaused = true;
+    stopTracking();
+  }
+
+  /** Does not reject: the guide is usable with no position. */
   async function resumeTracking() {
-    applyPermission(await checkLocationPermission());
+    isPaused = false;
+    try {
+      const platformPermission = await checkLocationPermission();
+      // The app may have gone to the background during the check.
+      if (!isPaused) {
+        applyPermission(platformPermission);
+      }
+    } catch (error) {
+      logger.warn('Failed to resume location tracking', error);
+    }
   }
 
   return {
     getState: store.getState,
     subscribe: store.subscribe,
     resumeTracking,
-    stopTracking,
-    dispose: stopTracking,
+    pauseTracking,
+    dispose: pauseTracking,
 
     async initialize() {
       [lastFix, hasRequestedPermission] = await Promise.all([

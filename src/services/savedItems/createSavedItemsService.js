@@ -62,6 +62,13 @@ export function createSavedItemsService({persistence, clock}) {
     });
   }
 
+  /** An item saved for the same place since the deletion is newer, and stays. */
+  async function restoreItem(collectionName, item) {
+    if (!store.getState()[collectionName].has(item.placeId)) {
+      await writeItem(collectionName, item);
+    }
+  }
+
   async function removeItem(collectionName, placeId) {
     await persistence.removeValue(`${collectionName}/${placeId}`);
     const items = new Map(store.getState()[collectionName]);
@@ -82,7 +89,7 @@ export function createSavedItemsService({persistence, clock}) {
 
     addFavourite: async place => writeItem('favourites', createItem(place)),
     removeFavourite: placeId => removeItem('favourites', placeId),
-    restoreFavourite: favourite => writeItem('favourites', favourite),
+    restoreFavourite: favourite => restoreItem('favourites', favourite),
 
     async saveNote(place, text) {
       const trimmedText = text.trim();
@@ -99,6 +106,6 @@ export function createSavedItemsService({persistence, clock}) {
       });
     },
     removeNote: placeId => removeItem('notes', placeId),
-    restoreNote: note => writeItem('notes', note),
+    restoreNote: note => restoreItem('notes', note),
   };
 }
