@@ -132,6 +132,7 @@ export function setUpApp() {
 
   afterEach(() => {
     app.services.dispose();
+    jest.clearAllMocks();
     jest.clearAllTimers();
     jest.useRealTimers();
   });
