@@ -6,7 +6,7 @@ import NetInfo from '@react-native-community/netinfo';
 import React from 'react';
 import {AppRegistry, AppState, Linking} from 'react-native';
 import FileSystem from 'react-native-fs';
-import MapView, {Marker, Polyline, UrlTile} from 'react-native-maps';
+import MapView, {Marker, Polygon, Polyline, UrlTile} from 'react-native-maps';
 import SQLite from 'react-native-sqlite-storage';
 import * as ZipArchive from 'react-native-zip-archive';
 import {App} from './App';
@@ -28,7 +28,7 @@ const services = createServices({
   clock: {now: Date.now},
   fileSystem: FileSystem,
   geolocation: Geolocation,
-  maps: {MapView, Marker, Polyline, UrlTile},
+  maps: {MapView, Marker, Polygon, Polyline, UrlTile},
   netInfo: NetInfo,
   sqlite: SQLite,
   storage: AsyncStorage,

@@ -113,6 +113,7 @@ export async function createPreviewPlatform() {
       sqlJs,
       databases: databases.map,
       onChange: databases.onChange,
+      scheduleTask: task => setTimeout(task),
     }),
     storage: createOrderedStorage([files, databases]),
     zipArchive: createFakeZipArchive({fileSystem}),

@@ -11,6 +11,7 @@ import {
 } from '../components/map/MapMarkers';
 import {MapPanel} from '../components/map/MapPanel';
 import {MeasurementCard, MeasurementLine} from '../components/map/Measurement';
+import {MissingRegions} from '../components/map/MissingRegions';
 import {OfflineMap} from '../components/map/OfflineMap';
 import {CategoryChips} from '../components/places/CategoryChips';
 import {PlaceRow} from '../components/places/PlaceRow';
@@ -67,14 +68,11 @@ export function MapScreen({route}) {
   }
 
   function handleMapPress({nativeEvent}) {
-    // iOS can also report a press on a marker to the map.
-    if (nativeEvent.action !== 'marker-press') {
-      setSelection(
-        isMeasuring
-          ? {point: toPoint(nativeEvent.coordinate), places: []}
-          : NO_SELECTION,
-      );
-    }
+    setSelection(
+      isMeasuring
+        ? {point: toPoint(nativeEvent.coordinate), places: []}
+        : NO_SELECTION,
+    );
   }
 
   function selectChip(nextChipId) {
@@ -99,6 +97,7 @@ export function MapScreen({route}) {
           initialRegion={camera.region}
           onRegionChangeComplete={camera.setRegion}
           onPress={handleMapPress}>
+          <MissingRegions packs={packs} zoom={camera.zoom} />
           <PlaceMarkers markers={markers} onPress={handleMarkerPress} />
           <PositionMarker />
           {selection.point && (

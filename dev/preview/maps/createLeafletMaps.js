@@ -45,6 +45,19 @@ function Marker({onPress, ...props}) {
   );
 }
 
+function Polygon(props) {
+  return useLayer(
+    () =>
+      Leaflet.polygon(props.coordinates.map(toLatLng), {
+        stroke: false,
+        fillColor: props.fillColor,
+        fillOpacity: 1,
+        interactive: false,
+      }),
+    props,
+  );
+}
+
 function Polyline(props) {
   return useLayer(
     () =>
@@ -89,5 +102,5 @@ export function createLeafletMaps({readBytes}) {
   function UrlTile(props) {
     return useLayer(() => createTileLayer(props, readBytes), props);
   }
-  return {MapView: LeafletMapView, Marker, Polyline, UrlTile};
+  return {MapView: LeafletMapView, Marker, Polygon, Polyline, UrlTile};
 }

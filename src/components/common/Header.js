@@ -52,7 +52,7 @@ export function HeaderTitle({
 }) {
   const styles = useStyles();
   return (
-    <View style={styles.titleBlock}>
+    <View style={!selector && styles.titleBlock}>
       <View style={styles.titleRow}>
         {hasBackButton && <BackButton />}
         <View style={styles.titles}>
@@ -118,9 +118,7 @@ const useStyles = createStylesHook(colors => ({
     alignSelf: 'flex-start',
     gap: 5,
     maxWidth: '100%',
-    // The padding enlarges the touch target without moving the text.
-    paddingVertical: 12,
-    marginVertical: -10,
+    paddingBottom: 12,
   },
   selectorLabel: {flexShrink: 1},
   pageEdge: {

@@ -14,8 +14,11 @@ const ESTIMATED_TITLE_HEIGHT = 70;
 // A new chip or sort starts at the top, so the list must not hold its old position.
 const VISIBLE_POSITION_OPTIONS = {disabled: true};
 
-function useHeaderCollapse() {
-  const [scrollOffset] = useState(() => new Animated.Value(0));
+function useHeaderCollapse(scrollResetKey) {
+  // A new value commits the expanded position, which a programmatic scroll does
+  // not. Presses on the header are measured against the committed position.
+  // eslint-disable-next-line react-hooks/exhaustive-deps
+  const scrollOffset = useMemo(() => new Animated.Value(0), [scrollResetKey]);
   const [titleHeight, setTitleHeight] = useState(ESTIMATED_TITLE_HEIGHT);
 
   return useMemo(() => {
@@ -57,7 +60,7 @@ export function ListScreen({
   const listRef = useRef(null);
   const [headerHeight, setHeaderHeight] = useState(ESTIMATED_HEADER_HEIGHT);
   const {headerStyle, titleStyle, onTitleLayout, onScroll} =
-    useHeaderCollapse();
+    useHeaderCollapse(scrollResetKey);
   const {clearance} = useTabBarLayout();
   const isKeyboardVisible = useIsKeyboardVisible();
 

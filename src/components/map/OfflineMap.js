@@ -1,7 +1,10 @@
 import React from 'react';
 import {Platform, StyleSheet} from 'react-native';
 import {useServices} from '../../context/ServicesContext';
-import {listTileOverlays} from '../../services/map/listTileOverlays';
+import {
+  getOverlayZIndex,
+  listTileOverlays,
+} from '../../services/map/listTileOverlays';
 import {MAX_ZOOM, MIN_ZOOM} from '../../services/map/viewport';
 
 // It must equal the tiles' pixel size, or enlarged tiles are cropped wrongly.
@@ -30,7 +33,7 @@ export function OfflineMap({packs, children, ...mapProps}) {
       <UrlTile
         urlTemplate={blankTile.getUri()}
         tileSize={TILE_SIZE_PX}
-        zIndex={-100}
+        zIndex={getOverlayZIndex(0)}
         shouldReplaceMapContent
       />
       {listTileOverlays(packs).map(({key, directory, maximumNativeZ}) => (
@@ -39,7 +42,7 @@ export function OfflineMap({packs, children, ...mapProps}) {
           urlTemplate={getFileUri(`${directory}/{z}/{x}/{y}.png`)}
           tileSize={TILE_SIZE_PX}
           maximumNativeZ={maximumNativeZ}
-          zIndex={maximumNativeZ - 100}
+          zIndex={getOverlayZIndex(maximumNativeZ)}
         />
       ))}
       {children}

@@ -1,7 +1,7 @@
 import {logger} from '../logger';
 import {createItemInstaller} from './createItemInstaller';
 import {createItemRecord, EMPTY_RECORD} from './createItemRecord';
-import {createTaskQueue} from './createTaskQueue';
+import {createTaskQueue} from '../createTaskQueue';
 import {runDownloadJob} from './runDownloadJob';
 import {isNewerArtifact} from './versions';
 

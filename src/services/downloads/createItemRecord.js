@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import {artifactSchema, regionSchema} from '../api/responseSchemas';
 import {logger} from '../logger';
 import {throwIfAborted} from './abortable';
-import {createTaskQueue} from './createTaskQueue';
+import {createTaskQueue} from '../createTaskQueue';
 import {DOWNLOAD_ERROR_CODES} from './DownloadError';
 import {GUIDE_ID} from './itemIds';
 

@@ -1,4 +1,5 @@
 import {createStore} from '../createStore';
+import {createTaskQueue} from '../createTaskQueue';
 import {logger} from '../logger';
 import {validateGuideHeader} from './guideSchemas';
 import {buildContent, openGuide} from './openGuide';
@@ -18,14 +19,8 @@ const getDatabaseName = sha256 => `guide-${sha256}.db`;
 export function createGuideService({sqlite, readJsonFile, getFileUri}) {
   const store = createStore({status: 'loading', ...EMPTY_CONTENT});
   let activeGuide = null;
-  let lastTaskPromise = Promise.resolve();
-
   // Building, opening and deleting databases must not interleave.
-  function enqueueTask(task) {
-    const taskPromise = lastTaskPromise.then(task);
-    lastTaskPromise = Promise.allSettled([taskPromise]);
-    return taskPromise;
-  }
+  const enqueueTask = createTaskQueue();
 
   const isActive = sha256 => activeGuide?.installation.sha256 === sha256;
 

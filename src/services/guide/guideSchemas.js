@@ -14,15 +14,17 @@ const photoPathSchema = z
   .check(z.regex(/^photos(\/(?!\.\.?(\/|$))[^/]+)+$/));
 
 const intervalsSchema = z.nullable(z.array(z.tuple([z.int(), z.int()])));
+const seasonsSchema = z.array(
+  z.object({
+    start: z.string(),
+    end: z.string(),
+    days: z.array(intervalsSchema).check(z.length(7)),
+    holiday: z.optional(intervalsSchema),
+  }),
+);
 const openingScheduleSchema = z.object({
-  seasons: z.array(
-    z.object({
-      start: z.string(),
-      end: z.string(),
-      days: z.array(intervalsSchema).check(z.length(7)),
-      holiday: z.optional(intervalsSchema),
-    }),
-  ),
+  seasons: seasonsSchema,
+  uncertainSeasons: z.optional(seasonsSchema),
 });
 
 // prettier-ignore

@@ -14,3 +14,8 @@ export function listTileOverlays(installedPacks) {
     )
     .sort((a, b) => a.maximumNativeZ - b.maximumNativeZ);
 }
+
+/** Orders tile overlays by their detail, and keeps them all beneath the measuring line. */
+export function getOverlayZIndex(maximumNativeZ) {
+  return maximumNativeZ - 100;
+}
