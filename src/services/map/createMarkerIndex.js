@@ -1,6 +1,8 @@
 import Supercluster from 'supercluster';
 
 export const MAX_MARKER_COUNT = 200;
+// The position dot, and the selection's ring and pin.
+const RESERVED_MARKER_COUNT = 3;
 // Fewer, wider clusters leave the town names readable on a view of the country.
 const getClusterRadiusDp = zoom => (zoom < 11 ? 72 : 46);
 // Markers are mounted a little beyond the screen, so that a short pan shows no empty edge.
@@ -47,7 +49,7 @@ export function createMarkerIndex(places) {
     const zoom = Math.max(0, Math.round(fractionalZoom));
     const clusterer = getClusterer(zoom);
     const clusters = clusterer.getClusters(getBbox(region), zoom);
-    if (clusters.length > MAX_MARKER_COUNT) {
+    if (clusters.length > MAX_MARKER_COUNT - RESERVED_MARKER_COUNT) {
       return findMarkers(region, zoom - 1);
     }
     return clusters.map(({id, properties, geometry}) => {
