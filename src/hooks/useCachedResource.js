@@ -42,7 +42,7 @@ export function useCachedResource({
     cached,
     isLoading: cachedQuery.isPending,
     isRefreshing: refreshQuery.isFetching,
-    hasRefreshFailed: refreshQuery.isError,
+    hasRefreshFailed: refreshQuery.isError && refreshQuery.isFetchedAfterMount,
     refresh: () => refreshQuery.refetch(),
   };
 }
