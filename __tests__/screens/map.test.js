@@ -113,6 +113,14 @@ test('over a region that is not downloaded, the prompt names it and its size', a
   );
 });
 
+test('regions that are not downloaded are greyed out at street zoom, not on the overview', async () => {
+  await renderMap({itemIds: ['guide', 'coast']});
+  await moveMap(ZABLJAK, 14);
+  expect(screen.getAllByTestId('map-polygon')).toHaveLength(2);
+  await moveMap(ZABLJAK, 7);
+  expect(screen.queryAllByTestId('map-polygon')).toHaveLength(0);
+});
+
 test('the prompt downloads the region and shows its tiles', async () => {
   await renderMap();
   await pressButton('Download: Download map');

@@ -12,6 +12,7 @@ function MapView({ref, ...props}) {
 export const fakeMaps = {
   MapView,
   Marker: props => <View testID="map-marker" {...props} />,
+  Polygon: props => <View testID="map-polygon" {...props} />,
   Polyline: props => <View testID="map-polyline" {...props} />,
   UrlTile: props => <View testID="map-tile-overlay" {...props} />,
 };

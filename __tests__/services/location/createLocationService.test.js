@@ -12,19 +12,24 @@ async function launchService({entries, platformPermission, ...options} = {}) {
     position: KOTOR,
     ...options,
   });
-  const getPermission = platformPermission && (async () => platformPermission);
+  jest.spyOn(geolocation, 'requestLocationPermission');
+  const wrapPermissionCall = permissionCall => async () => {
+    const fakePermission = await permissionCall();
+    return platformPermission ?? fakePermission;
+  };
   const location = createLocationService({
     geolocation,
     persistence,
     clock,
     checkLocationPermission:
       options.checkLocationPermission ??
-      getPermission ??
-      geolocation.checkLocationPermission,
-    requestLocationPermission:
-      getPermission ?? geolocation.requestLocationPermission,
+      wrapPermissionCall(geolocation.checkLocationPermission),
+    requestLocationPermission: wrapPermissionCall(
+      geolocation.requestLocationPermission,
+    ),
   });
   jest.spyOn(geolocation, 'getCurrentPosition');
+  jest.spyOn(geolocation, 'watchPosition');
 
   async function advanceSeconds(secondCount) {
     clock.advanceTime(secondCount * 1000);
@@ -120,19 +125,43 @@ test('the last position is stored for the next launch', async () => {
   expect(location.getState().position).toEqual(BUDVA);
 });
 
-test('a coarse permission does not request high accuracy', async () => {
-  const {geolocation} = await launchService({platformPermission: 'coarse'});
+test('the first fix does not wait for GPS, which fails indoors', async () => {
+  const {geolocation} = await launchService();
   const [, , options] = geolocation.getCurrentPosition.mock.calls[0];
   expect(options.enableHighAccuracy).toBe(false);
 });
+
+test.each([
+  ['fine', true],
+  ['coarse', false],
+])(
+  'with the %s permission, the watch has enableHighAccuracy=%s',
+  async (platformPermission, enableHighAccuracy) => {
+    const {geolocation} = await launchService({platformPermission});
+    const [, , options] = geolocation.watchPosition.mock.calls[0];
+    expect(options).toMatchObject({enableHighAccuracy});
+  },
+);
 
 describe('where only a position request reveals the permission', () => {
   const launchOnIos = options =>
     launchService({platformPermission: 'unknown', ...options});
 
-  test('no position is requested before the traveller asks', async () => {
+  test('nothing is requested before the traveller asks', async () => {
     const {geolocation} = await launchOnIos();
+    expect(geolocation.requestLocationPermission).not.toHaveBeenCalled();
     expect(geolocation.getCurrentPosition).not.toHaveBeenCalled();
+  });
+
+  test('after "Allow Once" has lapsed, the next launch prompts again', async () => {
+    const {location, storage} = await launchOnIos({permission: 'prompt'});
+    await location.requestPermission();
+    const nextLaunch = await launchOnIos({
+      entries: storage.entries,
+      permission: 'prompt',
+      position: BUDVA,
+    });
+    expect(nextLaunch.location.getState().position).toEqual(BUDVA);
   });
 
   test('a refused request ends as denied, with no watch', async () => {

@@ -159,6 +159,10 @@ export function createLocationService({
     isPaused = false;
     try {
       const platformPermission = await checkLocationPermission();
+      // On iOS "Allow Once" lapses silently; asking again prompts only in that case.
+      if (platformPermission === 'unknown' && hasRequestedPermission) {
+        await requestLocationPermission();
+      }
       // The app may have gone to the background during the check.
       if (!isPaused) {
         applyPermission(platformPermission);

@@ -1,10 +1,10 @@
-const FIX_TIMEOUT_MS = 20000;
+const FIX_TIMEOUT_MS = 3000;
 const CACHED_FIX_MAX_AGE_MS = 60000;
 export const PERMISSION_DENIED_CODE = 1;
 export const POSITION_UNAVAILABLE_CODE = 2;
 
 /**
- * Takes one fix and then starts one watch. The order matters: on iOS
+ * Takes one Wi-Fi or cell fix and then starts one watch. The order matters: on iOS
  * `getCurrentPosition` ends a running watch.
  */
 export function createPositionTracker({geolocation, onFix, onError}) {
@@ -36,7 +36,8 @@ export function createPositionTracker({geolocation, onFix, onError}) {
       startWatchAfter(onFix),
       startWatchAfter(onError),
       {
-        enableHighAccuracy,
+        // With high accuracy Android uses GPS alone, which gives no fix indoors.
+        enableHighAccuracy: false,
         timeout: FIX_TIMEOUT_MS,
         maximumAge: CACHED_FIX_MAX_AGE_MS,
       },
