@@ -6,7 +6,7 @@ const path = require('node:path');
 const {after, test} = require('node:test');
 const {importServerModule} = require('../dev/scripts/serverProject');
 const {parseDistanceKm} = require('./support/parseDistanceKm');
-const {useTestStack} = require('./support/useTestStack');
+const {setUpTestStack} = require('./support/setUpTestStack');
 
 let syntheticDataDirectory;
 
@@ -23,7 +23,7 @@ async function writeSyntheticData() {
   return syntheticDataDirectory;
 }
 
-const stack = useTestStack(async () => ({
+const stack = setUpTestStack(async () => ({
   guideDataDirectory:
     process.env.GUIDE_DATA_DIRECTORY || (await writeSyntheticData()),
   publishMaps: false,

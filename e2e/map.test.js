@@ -1,14 +1,14 @@
 const assert = require('node:assert/strict');
 const {test} = require('node:test');
 const {parseDistanceKm} = require('./support/parseDistanceKm');
-const {useTestStack} = require('./support/useTestStack');
+const {setUpTestStack} = require('./support/setUpTestStack');
 
 const KOTOR_LATITUDE = 42.4247;
 const EARTH_CIRCUMFERENCE_KM = 2 * Math.PI * 6371;
 // The sample data has overview packs, which the map opens one level beyond their last.
 const INITIAL_ZOOM = 13;
 
-const stack = useTestStack();
+const stack = setUpTestStack();
 
 const findTiles = page => page.locator('img[data-tile*="/"]');
 

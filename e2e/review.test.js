@@ -1,12 +1,12 @@
 const assert = require('node:assert/strict');
 const {test} = require('node:test');
-const {useTestStack} = require('./support/useTestStack');
+const {setUpTestStack} = require('./support/setUpTestStack');
 
 const VENUE_NAME = 'Sleepy Octopus Tavern';
 const REVIEW_TEXT = 'Slow service & <b>cold</b> soup; "never again".';
 const UUID_PATTERN = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 
-const stack = useTestStack(() => ({publishMaps: false}));
+const stack = setUpTestStack(() => ({publishMaps: false}));
 
 async function readRating(app) {
   return {

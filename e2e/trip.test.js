@@ -5,7 +5,7 @@ const os = require('node:os');
 const path = require('node:path');
 const {test} = require('node:test');
 const {parseDistanceKm} = require('./support/parseDistanceKm');
-const {useTestStack} = require('./support/useTestStack');
+const {setUpTestStack} = require('./support/setUpTestStack');
 const {
   addDays,
   getLocalTime,
@@ -18,7 +18,7 @@ const SUNDAY = addDays(TODAY, 6 - getWeekdayIndex(TODAY));
 const SATURDAY = addDays(SUNDAY, -1);
 const NOTE_TEXT = 'Выехать до семи, взять платок';
 
-const stack = useTestStack(() => ({
+const stack = setUpTestStack(() => ({
   guideDataDirectory: process.env.GUIDE_DATA_DIRECTORY,
 }));
 

@@ -3,9 +3,16 @@ import {createNumberFormatters} from './numberFormatters';
 
 const FIELD_SUFFIXES = {ru: 'Ru', en: 'En'};
 
+/** Every list row asks for the same few labels, and i18next resolves a key anew on each call. */
+function memoizePlainTexts(translate) {
+  const textsByKey = {};
+  return (key, options) =>
+    options ? translate(key, options) : (textsByKey[key] ??= translate(key));
+}
+
 /** Everything that a component needs to write text in `language` and `units`. */
 export function createLocale({i18n, language, units}) {
-  const t = i18n.getFixedT(language);
+  const t = memoizePlainTexts(i18n.getFixedT(language));
   return {
     t,
     language,

@@ -1,19 +1,18 @@
 import React, {useRef, useState} from 'react';
-import {Image, StyleSheet, View} from 'react-native';
-import Gallery from 'react-native-awesome-gallery';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppText} from '../components/common/AppText';
+import {DeferredMount} from '../components/common/Deferred';
 import {FocusedStatusBar} from '../components/common/FocusedStatusBar';
 import {IconButton} from '../components/common/IconButton';
+import {PhotoPager} from '../components/gallery/PhotoPager';
 import {useLocale} from '../context/LocaleContext';
-import {useServices} from '../context/ServicesContext';
 import {usePlaceDetail} from '../hooks/usePlaceDetail';
 import {fixedColors} from '../theme/colors';
 import {CARD_GAP, GUTTER} from '../theme/metrics';
 
 export function GalleryScreen({navigation, route}) {
   const {t, getLocalized} = useLocale();
-  const {guide} = useServices();
   const insets = useSafeAreaInsets();
   const {data: place} = usePlaceDetail(route.params.placeId);
   const galleryRef = useRef(null);
@@ -23,36 +22,23 @@ export function GalleryScreen({navigation, route}) {
 
   function showPhoto(nextIndex) {
     setPhotoIndex(nextIndex);
-    galleryRef.current.setIndex(nextIndex);
+    galleryRef.current?.setIndex(nextIndex);
   }
-
-  const renderPhoto = ({item, setImageDimensions}) => (
-    <Image
-      source={{uri: guide.getPhotoUri(item.path)}}
-      aria-label={getLocalized(place, 'name')}
-      resizeMode="contain"
-      onLoad={() =>
-        Image.getSize(guide.getPhotoUri(item.path), (width, height) =>
-          setImageDimensions({width, height}),
-        )
-      }
-      style={styles.photo}
-    />
-  );
 
   return (
     <View style={styles.screen}>
       <FocusedStatusBar />
       {photos[photoIndex] && (
         <>
-          <Gallery
-            ref={galleryRef}
-            data={photos}
-            keyExtractor={photo => photo.path}
-            renderItem={renderPhoto}
-            onIndexChange={setPhotoIndex}
-            onSwipeToClose={closeGallery}
-          />
+          <DeferredMount>
+            <PhotoPager
+              ref={galleryRef}
+              photos={photos}
+              label={getLocalized(place, 'name')}
+              onIndexChange={setPhotoIndex}
+              onSwipeToClose={closeGallery}
+            />
+          </DeferredMount>
           <View
             style={[styles.caption, {paddingBottom: insets.bottom + GUTTER}]}>
             <IconButton
@@ -96,7 +82,6 @@ export function GalleryScreen({navigation, route}) {
 
 const styles = StyleSheet.create({
   screen: {flex: 1, overflow: 'hidden', backgroundColor: fixedColors.gallery},
-  photo: {...StyleSheet.absoluteFillObject, width: '100%', height: '100%'},
   close: {position: 'absolute', left: GUTTER},
   caption: {
     position: 'absolute',

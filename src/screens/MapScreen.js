@@ -1,7 +1,8 @@
 import {useIsFocused} from '@react-navigation/native';
-import React, {useState} from 'react';
+import React, {useDeferredValue, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {DeferredMount} from '../components/common/Deferred';
 import {FocusedStatusBar} from '../components/common/FocusedStatusBar';
 import {MapDownloadPrompt} from '../components/map/MapDownloadPrompt';
 import {
@@ -41,7 +42,7 @@ export function MapScreen({route}) {
   const [selection, setSelection] = useState(NO_SELECTION);
   const [isMeasuring, setIsMeasuring] = useState(false);
   const markers = useMapMarkers({
-    chipId,
+    chipId: useDeferredValue(chipId),
     region: camera.region,
     zoom: camera.zoom,
   });
@@ -90,26 +91,28 @@ export function MapScreen({route}) {
       <FocusedStatusBar barStyle="dark-content" />
       {/* Android leaks a renderer each time a mounted map is reattached. */}
       {isFocused && (
-        <OfflineMap
-          key={packsKey}
-          ref={camera.mapRef}
-          packs={packs}
-          initialRegion={camera.region}
-          onRegionChangeComplete={camera.setRegion}
-          onPress={handleMapPress}>
-          <MissingRegions packs={packs} zoom={camera.zoom} />
-          <PlaceMarkers markers={markers} onPress={handleMarkerPress} />
-          <PositionMarker />
-          {selection.point && (
-            <SelectionMarker
-              point={selection.point}
-              place={selection.places[0]}
-            />
-          )}
-          {selection.point && isMeasuring && (
-            <MeasurementLine point={selection.point} />
-          )}
-        </OfflineMap>
+        <DeferredMount>
+          <OfflineMap
+            key={packsKey}
+            ref={camera.mapRef}
+            packs={packs}
+            initialRegion={camera.region}
+            onRegionChangeComplete={camera.setRegion}
+            onPress={handleMapPress}>
+            <MissingRegions packs={packs} zoom={camera.zoom} />
+            <PlaceMarkers markers={markers} onPress={handleMarkerPress} />
+            <PositionMarker />
+            {selection.point && (
+              <SelectionMarker
+                point={selection.point}
+                place={selection.places[0]}
+              />
+            )}
+            {selection.point && isMeasuring && (
+              <MeasurementLine point={selection.point} />
+            )}
+          </OfflineMap>
+        </DeferredMount>
       )}
       <View style={[contentColumn, {marginTop: insets.top + CARD_GAP}]}>
         <CategoryChips selectedChipId={chipId} onSelect={selectChip} />

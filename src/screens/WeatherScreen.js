@@ -1,5 +1,6 @@
 import React, {useState} from 'react';
 import {ScrollView} from 'react-native';
+import {DeferredMount} from '../components/common/Deferred';
 import {Header, HeaderSelector, HeaderTitle} from '../components/common/Header';
 import {IconButton} from '../components/common/IconButton';
 import {PageContent} from '../components/common/PageContent';
@@ -67,10 +68,12 @@ export function WeatherScreen() {
         </Header>
         <PageContent>
           {town ? (
-            <>
+            <DeferredMount>
               <ForecastSection forecast={forecast} climate={climate} />
-              <ClimateChart climate={climate} />
-            </>
+              <DeferredMount>
+                <ClimateChart climate={climate} />
+              </DeferredMount>
+            </DeferredMount>
           ) : (
             <GuideUnavailable scene="peak" message={t('weather.needsGuide')} />
           )}

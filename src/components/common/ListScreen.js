@@ -6,11 +6,14 @@ import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
 import {useTabBarLayout} from '../../hooks/useTabBarLayout';
 import {CARD_GAP, contentColumn, GUTTER} from '../../theme/metrics';
 import {AdStrip} from '../ads/AdStrip';
+import {DeferredUpdates} from './Deferred';
 import {Header} from './Header';
 
 // Used until the first layout.
 const ESTIMATED_HEADER_HEIGHT = 200;
 const ESTIMATED_TITLE_HEIGHT = 70;
+// About one row beyond the screen; each further one slows every keystroke and chip.
+const DRAW_DISTANCE = 120;
 // A new chip or sort starts at the top, so the list must not hold its old position.
 const VISIBLE_POSITION_OPTIONS = {disabled: true};
 
@@ -66,7 +69,7 @@ export function ListScreen({
 
   useScrollToTop(listRef);
   useEffect(() => {
-    listRef.current.scrollToOffset({offset: 0, animated: false});
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
   }, [scrollResetKey]);
 
   const renderRow = useCallback(
@@ -88,22 +91,29 @@ export function ListScreen({
           {toolbar}
         </Header>
       </Animated.View>
-      <AnimatedFlashList
-        ref={listRef}
-        renderItem={renderRow}
-        ListHeaderComponent={
-          <View style={[contentColumn, {paddingTop: headerHeight}]}>
-            {listHeader}
-          </View>
-        }
-        ListEmptyComponent={<View style={styles.row}>{emptyState}</View>}
-        maintainVisibleContentPosition={VISIBLE_POSITION_OPTIONS}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        onScroll={onScroll}
-        {...listProps}
-      />
-      {!isKeyboardVisible && <AdStrip category={adCategory} />}
+      <View style={styles.screen}>
+        <DeferredUpdates>
+          <AnimatedFlashList
+            drawDistance={DRAW_DISTANCE}
+            ref={listRef}
+            renderItem={renderRow}
+            ListHeaderComponent={
+              <View style={[contentColumn, {paddingTop: headerHeight}]}>
+                {listHeader}
+              </View>
+            }
+            ListEmptyComponent={<View style={styles.row}>{emptyState}</View>}
+            maintainVisibleContentPosition={VISIBLE_POSITION_OPTIONS}
+            keyboardDismissMode="on-drag"
+            keyboardShouldPersistTaps="handled"
+            onScroll={onScroll}
+            {...listProps}
+          />
+        </DeferredUpdates>
+      </View>
+      <DeferredUpdates>
+        {!isKeyboardVisible && <AdStrip category={adCategory} />}
+      </DeferredUpdates>
     </View>
   );
 }

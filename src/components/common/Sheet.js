@@ -5,6 +5,7 @@ import {useLocale} from '../../context/LocaleContext';
 import {CARD_GAP, contentColumn, GUTTER, radii} from '../../theme/metrics';
 import {createStylesHook} from '../../theme/useTheme';
 import {AppText} from './AppText';
+import {DeferredMount} from './Deferred';
 import {IconButton} from './IconButton';
 import {Overlay} from './Overlay';
 
@@ -27,7 +28,7 @@ export function Sheet({isVisible, title, footer, onClose, children}) {
           />
         </View>
         <ScrollView contentContainerStyle={styles.content}>
-          {children}
+          <DeferredMount>{children}</DeferredMount>
         </ScrollView>
         {footer}
       </View>

@@ -7,6 +7,7 @@ import {
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ActionBar} from './ActionBar';
+import {DeferredMount} from './Deferred';
 import {Header, HeaderTitle} from './Header';
 import {PageContent} from './PageContent';
 
@@ -25,7 +26,9 @@ export function StackScreen({title, subtitle, actions, children}) {
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={!actions && {paddingBottom: insets.bottom}}>
-        <PageContent>{children}</PageContent>
+        <PageContent>
+          <DeferredMount>{children}</DeferredMount>
+        </PageContent>
       </ScrollView>
       {actions && <ActionBar actions={actions} />}
     </KeyboardAvoidingView>

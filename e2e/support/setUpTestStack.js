@@ -7,7 +7,7 @@ const {startTestStack} = require('./startTestStack');
  * Runs the real server, the preview and Chromium for the tests of one file.
  * `getStackOptions` resolves to the options of `startTestStack`.
  */
-function useTestStack(getStackOptions = () => ({})) {
+function setUpTestStack(getStackOptions = () => ({})) {
   let stack;
   let browser;
 
@@ -28,4 +28,4 @@ function useTestStack(getStackOptions = () => ({})) {
   };
 }
 
-module.exports = {useTestStack};
+module.exports = {setUpTestStack};
