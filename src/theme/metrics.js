@@ -1,7 +1,7 @@
 export const GUTTER = 16;
 export const CARD_GAP = 8;
 export const MIN_TOUCH_SIZE = 44;
-export const MAX_CONTENT_WIDTH = 760;
+const MAX_CONTENT_WIDTH = 760;
 export const TAB_BAR_HEIGHT = 64;
 
 export const radii = {

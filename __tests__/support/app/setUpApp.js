@@ -29,7 +29,7 @@ export function setUpApp() {
       ...options,
     });
 
-  /** The device state after a session that stored `settings` and downloaded `itemIds`. */
+  /** The device state after a launch that stored `settings` and downloaded `itemIds`. */
   async function prepareDeviceState({itemIds, settings}) {
     const {services, deviceState} = await createLaunch({
       deviceState: copyDeviceState(),

@@ -29,6 +29,7 @@ for (const [tags, expectedKind] of [
     },
     'other/clinic',
   ],
+  [{building: 'hospital', name: 'Opšta bolnica Luka'}, 'other/hospital'],
   [{amenity: 'hospital'}, 'other/clinic'],
   [{amenity: 'hospital', emergency: 'yes'}, 'other/hospital'],
   [{railway: 'halt', name: 'Brdo'}, 'other/train_station'],

@@ -46,7 +46,7 @@ export const reviewStatusSchema = z.object({
   status: z.enum(['pending', 'approved', 'rejected']),
 });
 
-export const forecastRowSchema = z.object({
+const forecastRowSchema = z.object({
   date: z.iso.date(),
   tMax: z.number(),
   tMin: z.number(),

@@ -1,7 +1,7 @@
 const EARTH_RADIUS_KM = 6371;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
-export const MONTENEGRO_BBOX = {
+const MONTENEGRO_BBOX = {
   west: 18.43,
   south: 41.84,
   east: 20.36,

@@ -1,6 +1,6 @@
 import {logger} from '../logger';
 
-export const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 1;
 const UNREADABLE_KEY_PREFIX = 'unreadable/';
 
 /**

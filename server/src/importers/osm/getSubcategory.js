@@ -123,6 +123,10 @@ export function getTaggedSubcategory(tags) {
       return subcategoriesByValue[value];
     }
   }
+  // Some hospitals are mapped only as a named building.
+  if (tags.building === 'hospital' && tags.name && !tags.healthcare) {
+    return 'hospital';
+  }
   if (tags.tourism === 'viewpoint') {
     return 'viewpoint';
   }
