@@ -75,10 +75,19 @@ const scheduleArbitrary = fc.record({
   launches: fc.array(launchArbitrary, {minLength: 1, maxLength: 3}),
 });
 
+// A killed app closes no database, and sql.js can hold only about 4,000 open.
+const openEngines = [];
 let sqlJs;
 
 beforeAll(async () => {
-  sqlJs = await loadSqlJs();
+  const {Database} = await loadSqlJs();
+  sqlJs = {
+    Database: function TrackedDatabase(bytes) {
+      const engine = new Database(bytes);
+      openEngines.push(engine);
+      return engine;
+    },
+  };
   jest.useFakeTimers();
   jest.spyOn(console, 'warn').mockImplementation(() => {});
 });
@@ -224,6 +233,7 @@ test(
       fc.asyncProperty(scheduleArbitrary, runSchedule).afterEach(() => {
         jest.clearAllTimers();
         jest.clearAllMocks();
+        openEngines.splice(0).forEach(engine => engine.close());
       }),
       {numRuns: SCHEDULE_COUNT, seed: SEED},
     ),
