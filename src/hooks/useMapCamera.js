@@ -2,7 +2,13 @@ import {useRef, useState} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {isInMontenegroBbox} from '../services/location/geometry';
-import {createRegion, getRegionZoom, MAX_ZOOM} from '../services/map/viewport';
+import {
+  createRegion,
+  getRegionZoom,
+  MAX_ENLARGEMENT_ZOOM,
+  MAX_ZOOM,
+  toPoint,
+} from '../services/map/viewport';
 import {useOrigin} from './useOrigin';
 
 const COUNTRY_VIEW = {centre: {lat: 42.65, lon: 19.39}, zoom: 8};
@@ -21,7 +27,8 @@ export function useMapCamera({packs, target}) {
   const maxSharpZoom =
     packs.length === 0
       ? MAX_ZOOM
-      : Math.max(...packs.map(pack => pack.maxZoom)) + 1;
+      : Math.max(...packs.map(pack => pack.maxZoom));
+  const maxZoom = Math.min(MAX_ZOOM, maxSharpZoom + MAX_ENLARGEMENT_ZOOM);
   const closeZoom = Math.min(STREET_ZOOM, maxSharpZoom);
 
   const [region, setRegion] = useState(() =>
@@ -43,10 +50,16 @@ export function useMapCamera({packs, target}) {
     );
   }
 
-  function moveCamera(point, zoom) {
+  // A download can replace the grey ground with a pack that has less detail than the view.
+  const zoom = getRegionZoom(region, windowSize.width);
+  if (Math.round(zoom) > maxZoom) {
+    setRegion(createRegion(toPoint(region), maxSharpZoom, windowSize));
+  }
+
+  function moveCamera(point, nextZoom) {
     const nextRegion = createRegion(
       point,
-      Math.min(zoom, MAX_ZOOM),
+      Math.min(nextZoom, maxZoom),
       windowSize,
     );
     mapRef.current?.animateToRegion(
@@ -59,7 +72,8 @@ export function useMapCamera({packs, target}) {
     mapRef,
     region,
     setRegion,
-    zoom: getRegionZoom(region, windowSize.width),
+    zoom,
+    maxZoom,
     closeZoom,
     moveCamera,
     showCountry: () => moveCamera(COUNTRY_VIEW.centre, COUNTRY_VIEW.zoom),

@@ -22,7 +22,7 @@ import {useLocateOnMap} from '../hooks/useLocateOnMap';
 import {useMapCamera} from '../hooks/useMapCamera';
 import {useMapMarkers} from '../hooks/useMapMarkers';
 import {usePlaceNavigation} from '../hooks/usePlaceNavigation';
-import {MAX_ZOOM, toPoint} from '../services/map/viewport';
+import {toPoint} from '../services/map/viewport';
 import {fixedColors} from '../theme/colors';
 import {CARD_GAP, contentColumn} from '../theme/metrics';
 
@@ -61,7 +61,7 @@ export function MapScreen({route}) {
   function handleMarkerPress(marker) {
     if (marker.place) {
       setSelection({point: marker, places: [marker.place]});
-    } else if (isMeasuring || Math.round(camera.zoom) >= MAX_ZOOM) {
+    } else if (isMeasuring || Math.round(camera.zoom) >= camera.maxZoom) {
       setSelection({point: marker, places: marker.listPlaces()});
     } else {
       camera.moveCamera(marker, Math.round(camera.zoom) + CLUSTER_ZOOM_STEP);
@@ -96,6 +96,7 @@ export function MapScreen({route}) {
             key={packsKey}
             ref={camera.mapRef}
             packs={packs}
+            maxZoomLevel={camera.maxZoom}
             initialRegion={camera.region}
             onRegionChangeComplete={camera.setRegion}
             onPress={handleMapPress}>

@@ -1,16 +1,14 @@
 import React from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {ActionBar} from '../components/common/ActionBar';
 import {AppText} from '../components/common/AppText';
 import {Button} from '../components/common/Button';
 import {FocusedStatusBar} from '../components/common/FocusedStatusBar';
 import {PageEdge} from '../components/common/Header';
 import {PageContent} from '../components/common/PageContent';
 import {Scene} from '../components/common/Scene';
-import {
-  DOWNLOAD_ICONS,
-  DownloadCard,
-} from '../components/downloads/DownloadCard';
+import {DownloadCard} from '../components/downloads/DownloadCard';
+import {GuideDownloadCard} from '../components/downloads/GuideDownloadCard';
 import {ManifestNotice} from '../components/downloads/ManifestNotice';
 import {LanguageControl} from '../components/settings/LanguageControl';
 import {LocationPermissionCard} from '../components/settings/LocationPermissionCard';
@@ -21,11 +19,10 @@ import {ROUTES} from '../navigation/routeNames';
 import {REGION_IDS} from '../services/downloads/itemIds';
 import {CARD_GAP} from '../theme/metrics';
 
-const SCENE_HEIGHT_RATIO = 0.25;
+const SCENE_HEIGHT_RATIO = 0.29;
 
 export function SetupScreen({navigation}) {
   const {t} = useLocale();
-  const insets = useSafeAreaInsets();
   const sceneHeight = useWindowDimensions().height * SCENE_HEIGHT_RATIO;
   const updateSettings = useUpdateSettings();
   const isGuideReady = useServiceState(
@@ -35,47 +32,47 @@ export function SetupScreen({navigation}) {
   const completeSetup = () => updateSettings({isSetupComplete: true});
 
   return (
-    <ScrollView
-      contentContainerStyle={[styles.page, {paddingBottom: insets.bottom}]}>
-      <FocusedStatusBar barStyle="dark-content" />
-      <View style={[styles.scene, {minHeight: sceneHeight}]}>
-        <Scene name="bay" />
-        <PageEdge />
-      </View>
-      <PageContent style={styles.content}>
-        <View style={styles.titles}>
-          <AppText role="heading" variant="pageTitle" color="action">
-            {t('common.appName')}
-          </AppText>
-          <AppText color="textSecondary">{t('setup.tagline')}</AppText>
+    <>
+      <ScrollView contentContainerStyle={styles.page}>
+        <FocusedStatusBar barStyle="dark-content" />
+        <View style={[styles.scene, {minHeight: sceneHeight}]}>
+          <Scene name="bay" />
+          <PageEdge />
         </View>
-        <LanguageControl />
-        <ManifestNotice />
-        <DownloadCard
-          itemIds={['guide']}
-          icon={DOWNLOAD_ICONS.guide}
-          title={t('setup.downloadGuide')}
-        />
-        <DownloadCard
-          itemIds={REGION_IDS}
-          icon="map-outline"
-          title={t('setup.downloadMaps')}
-        />
-        <LocationPermissionCard />
-        <Button
-          label={t(isGuideReady ? 'setup.start' : 'setup.skip')}
-          variant={isGuideReady ? 'primary' : 'tinted'}
-          onPress={completeSetup}
-          style={styles.start}
-        />
-        <Button
-          label={t('setup.chooseRegions')}
-          variant="text"
-          isCompact
-          onPress={() => navigation.navigate(ROUTES.downloads)}
-        />
-      </PageContent>
-    </ScrollView>
+        <PageContent style={styles.content}>
+          <View style={styles.titles}>
+            <AppText role="heading" variant="pageTitle" color="action">
+              {t('common.appName')}
+            </AppText>
+            <AppText color="textSecondary">{t('setup.tagline')}</AppText>
+          </View>
+          <LanguageControl />
+          <ManifestNotice />
+          <GuideDownloadCard />
+          <DownloadCard
+            itemIds={REGION_IDS}
+            icon="map-outline"
+            title={t('setup.downloadMaps')}
+          />
+          <LocationPermissionCard />
+          <Button
+            label={t('setup.chooseRegions')}
+            variant="text"
+            isCompact
+            onPress={() => navigation.navigate(ROUTES.downloads)}
+          />
+        </PageContent>
+      </ScrollView>
+      <ActionBar
+        actions={[
+          {
+            label: t(isGuideReady ? 'setup.start' : 'setup.skip'),
+            variant: isGuideReady ? 'primary' : 'tinted',
+            onPress: completeSetup,
+          },
+        ]}
+      />
+    </>
   );
 }
 
@@ -84,5 +81,4 @@ const styles = StyleSheet.create({
   scene: {flexGrow: 1, justifyContent: 'flex-end'},
   content: {gap: CARD_GAP, paddingBottom: CARD_GAP},
   titles: {marginBottom: 4},
-  start: {marginTop: CARD_GAP},
 });

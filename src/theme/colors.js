@@ -3,7 +3,7 @@ export const fixedColors = {
   onDark: '#FFFFFF',
   onDarkMuted: '#B8E4EA',
   translucentLight: 'rgba(255,255,255,0.14)',
-  translucentDark: 'rgba(8,30,36,0.6)',
+  translucentDark: 'rgba(8,30,36,0.68)',
   photoShade: '#06242C',
   gallery: '#000000',
   gold: '#C4972A',

@@ -47,5 +47,9 @@ const useStyles = createStylesHook(colors => ({
     justifyContent: 'center',
     borderRadius: radii.thumbnail,
   },
-  selectedSegment: {backgroundColor: colors.card},
+  selectedSegment: {
+    borderWidth: 1,
+    borderColor: colors.action,
+    backgroundColor: colors.card,
+  },
 }));

@@ -19,7 +19,7 @@ import {ShadedCaption} from '../places/ShadedCaption';
 import {fixedColors} from '../../theme/colors';
 
 const PHOTO_HEIGHT_RATIO = 0.42;
-const ILLUSTRATION_HEIGHT_RATIO = 0.32;
+const ILLUSTRATION_HEIGHT_RATIO = 0.28;
 const TOP_BAR_HEIGHT = MIN_TOUCH_SIZE + 2 * CARD_GAP;
 const TOP_BAR_FADE_DISTANCE = 60;
 
@@ -62,7 +62,21 @@ function TopBar({title, action, opacity}) {
   );
 }
 
-/** The page of a place or an event: a picture with the title on it, blocks, and fixed `actions`. */
+function Titles({title, subtitle, color}) {
+  return (
+    <View>
+      <AppText role="heading" variant="pageTitle" color={color}>
+        {title}
+      </AppText>
+      {Boolean(subtitle) && <AppText color={color}>{subtitle}</AppText>}
+    </View>
+  );
+}
+
+/**
+ * The page of a place or an event: a picture, blocks and fixed `actions`. The
+ * title lies on a photo, and below an illustration, which a shade would spoil.
+ */
 export function DetailLayout({
   picture,
   hasPhoto,
@@ -88,6 +102,8 @@ export function DetailLayout({
     extrapolate: 'clamp',
   });
 
+  const badgeRow = <View style={styles.badges}>{badges}</View>;
+
   return (
     <View style={styles.screen}>
       <FocusedStatusBar />
@@ -111,20 +127,27 @@ export function DetailLayout({
           ) : (
             <View style={styles.picture}>{picture}</View>
           )}
-          <ShadedCaption>
-            <View style={styles.caption}>
-              <View style={styles.badges}>{badges}</View>
-              <AppText role="heading" variant="pageTitle" color="onDark">
-                {title}
-              </AppText>
-              {Boolean(subtitle) && (
-                <AppText color="onDark">{subtitle}</AppText>
-              )}
+          {hasPhoto ? (
+            <ShadedCaption>
+              <View style={styles.caption}>
+                {badgeRow}
+                <Titles title={title} subtitle={subtitle} color="onDark" />
+              </View>
+              <PageEdge />
+            </ShadedCaption>
+          ) : (
+            <View>
+              <View style={styles.caption}>{badgeRow}</View>
+              <PageEdge />
             </View>
-            <PageEdge />
-          </ShadedCaption>
+          )}
         </View>
-        <PageContent>{children}</PageContent>
+        <PageContent>
+          {!hasPhoto && (
+            <Titles title={title} subtitle={subtitle} color="text" />
+          )}
+          {children}
+        </PageContent>
       </Animated.ScrollView>
       {actions && <ActionBar actions={actions} />}
     </View>

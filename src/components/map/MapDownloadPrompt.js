@@ -8,6 +8,7 @@ import {findRegionAt} from '../../services/map/findRegionAt';
 import {Button} from '../common/Button';
 import {TaskCard} from '../common/TaskCard';
 import {DOWNLOAD_ICONS, DownloadCard} from '../downloads/DownloadCard';
+import {GuideDownloadCard} from '../downloads/GuideDownloadCard';
 
 /** Offers the region under the map's `centre` once the installed packs have no tiles for this `zoom` there. */
 export function MapDownloadPrompt({packs, centre, zoom}) {
@@ -31,8 +32,8 @@ export function MapDownloadPrompt({packs, centre, zoom}) {
       />
     );
   }
-  return (
-    packs.length === 0 && (
+  if (packs.length === 0) {
+    return (
       <TaskCard
         icon="map-outline"
         title={t('map.downloadMap')}
@@ -45,6 +46,8 @@ export function MapDownloadPrompt({packs, centre, zoom}) {
           />
         }
       />
-    )
-  );
+    );
+  }
+  // The pins come with the guide.
+  return !itemsById.guide.installed && <GuideDownloadCard />;
 }

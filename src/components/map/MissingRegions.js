@@ -2,17 +2,15 @@ import React from 'react';
 import {useServices, useServiceState} from '../../context/ServicesContext';
 import {REGION_IDS} from '../../services/downloads/itemIds';
 import {getOverlayZIndex} from '../../services/map/listTileOverlays';
+import {MAX_ENLARGEMENT_ZOOM} from '../../services/map/viewport';
 import {fixedColors} from '../../theme/colors';
-
-// The overview stays readable when enlarged by this many zoom levels.
-const MAX_OVERVIEW_ENLARGEMENT = 2;
 
 /** Greys out the regions that are not downloaded once the enlarged overview there is only a blur. */
 export function MissingRegions({packs, zoom}) {
   const {Polygon} = useServices().maps;
   const itemsById = useServiceState('downloads', state => state.items);
   const overviewZoom = packs[0]?.nativeZooms[0] ?? Infinity;
-  if (Math.round(zoom) <= overviewZoom + MAX_OVERVIEW_ENLARGEMENT) {
+  if (Math.round(zoom) <= overviewZoom + MAX_ENLARGEMENT_ZOOM) {
     return null;
   }
 

@@ -5,7 +5,7 @@ import {
   getOverlayZIndex,
   listTileOverlays,
 } from '../../services/map/listTileOverlays';
-import {MAX_ZOOM, MIN_ZOOM} from '../../services/map/viewport';
+import {MIN_ZOOM} from '../../services/map/viewport';
 
 // It must equal the tiles' pixel size, or enlarged tiles are cropped wrongly.
 const TILE_SIZE_PX = 512;
@@ -23,7 +23,7 @@ export function OfflineMap({packs, children, ...mapProps}) {
     <MapView
       mapType={Platform.OS === 'android' ? 'none' : 'standard'}
       minZoomLevel={MIN_ZOOM_LEVEL}
-      maxZoomLevel={MAX_ZOOM}
+
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}

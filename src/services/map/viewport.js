@@ -2,6 +2,8 @@ const TILE_SIZE_DP = 256;
 
 export const MIN_ZOOM = 7;
 export const MAX_ZOOM = 19;
+/** A tile stays readable when enlarged by this many zoom levels. */
+export const MAX_ENLARGEMENT_ZOOM = 2;
 
 /** The fractional zoom of a react-native-maps `region` on a map `width` dp wide. */
 export function getRegionZoom(region, width) {
