@@ -1,11 +1,9 @@
 import React from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {CARD_GAP} from '../../theme/metrics';
 import {AppText} from './AppText';
 import {Card} from './Card';
 import {IconTile} from './IconTile';
-
-const MIN_SUMMARY_WIDTH = 166;
 
 /** A step with an icon, a status and its controls, which move to their own line when space is short. */
 export function TaskCard({
@@ -18,12 +16,10 @@ export function TaskCard({
   children,
   testID,
 }) {
-  const {fontScale} = useWindowDimensions();
   return (
     <Card testID={testID} style={styles.card}>
       <View style={styles.row}>
-        <View
-          style={[styles.summary, {flexBasis: MIN_SUMMARY_WIDTH * fontScale}]}>
+        <View style={styles.summary}>
           <IconTile icon={icon} />
           <View style={styles.texts}>
             <AppText variant="bodyStrong">{title}</AppText>
@@ -56,6 +52,7 @@ const styles = StyleSheet.create({
   summary: {
     flexGrow: 1,
     flexShrink: 1,
+    flexBasis: '62%',
 
     flexDirection: 'row',
     alignItems: 'center',
