@@ -6,6 +6,21 @@ const LONG_NOTE = {
   ru: 'Выехать из Котора до семи, чтобы опередить автобусы. Машину оставить у нижнего монастыря и подняться через лес; взять платок и мелочь на свечи. ',
 };
 
+const UNLISTED_FAVOURITE = {
+  id: 'unlisted',
+  placeId: 'putokaz-sample-unlisted',
+  createdAt: '2027-07-01T10:00:00Z',
+  place: {
+    id: 'putokaz-sample-unlisted',
+    category: 'food',
+    subcategory: 'cafe',
+    nameEn: 'The Vanishing Lighthouse Keeper’s Café',
+    nameRu: 'Кафе «У исчезнувшего смотрителя маяка»',
+    lat: 42.43,
+    lon: 18.76,
+  },
+};
+
 const scrollToEnd = app =>
   app.page.mouse.move(160, 300).then(() => app.page.mouse.wheel(0, 5000));
 
@@ -219,6 +234,32 @@ async function captureWeather(app, capture) {
   await capture('weather-error');
 }
 
+async function captureFaults(app, capture) {
+  const {t, page} = app;
+  await page.route('**/files/*', () => {});
+  await app.press(`${t('downloads.download')}: ${t('setup.downloadGuide')}`);
+  await capture('setup-downloading');
+  await page.unroute('**/files/*');
+  await page.evaluate(favourite => {
+    localStorage.setItem(
+      `favourites/${favourite.placeId}`,
+      JSON.stringify({formatVersion: 1, value: favourite}),
+    );
+  }, UNLISTED_FAVOURITE);
+  await app.restart();
+  await app.press(t('setup.start'));
+  await app.openTab('saved');
+  await capture('saved-unlisted');
+  await page.addInitScript(() => {
+    Storage.prototype.key = () => {
+      throw new Error('storage is unreadable');
+    };
+  });
+  await app.restart();
+  await app.findText(t('errors.unexpected')).waitFor();
+  await capture('start-up-failure');
+}
+
 async function captureSettings(app, capture) {
   const {t} = app;
   await app.completeSetup();
@@ -243,4 +284,5 @@ module.exports = {
   events: captureEvents,
   weather: captureWeather,
   settings: captureSettings,
+  faults: captureFaults,
 };
