@@ -31,7 +31,8 @@ const renderEntry = ({heading, item, rowProps}) =>
   heading ? (
     <ListHeading heading={heading} />
   ) : (
-    <SavedRow item={item} {...rowProps} />
+    // The key stops a recycled row from inheriting the swipe of a deleted one.
+    <SavedRow key={item.id} item={item} {...rowProps} />
   );
 
 export function SavedScreen({navigation}) {

@@ -36,6 +36,8 @@ export const SavedRow = memo(function SavedRow({item, onOpen, onDelete}) {
   const place = listedPlace ?? item.place;
   const isNote = item.text !== undefined;
   const swipeableRef = useRef(null);
+  // Letting go after a swipe must not also count as a press.
+  const isSwipingRef = useRef(false);
 
   async function deleteItem() {
     if (!(await onDelete(item))) {
@@ -44,18 +46,20 @@ export const SavedRow = memo(function SavedRow({item, onOpen, onDelete}) {
   }
 
   return (
-    // The key stops a recycled row from inheriting the swipe of a deleted one.
     <Swipeable
-      key={item.id}
       ref={swipeableRef}
       renderRightActions={renderDeleteBackground}
       rightThreshold={SWIPE_DELETE_DISTANCE}
+      onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
+      onSwipeableClose={() => (isSwipingRef.current = false)}
       onSwipeableOpen={deleteItem}
       containerStyle={styles.swipeable}>
       <Card
         testID={isNote ? 'note-row' : 'favourite-row'}
         style={[styles.card, isNote && styles.noteCard]}>
-        <Touchable onPress={() => onOpen(place)} style={styles.content}>
+        <Touchable
+          onPress={() => !isSwipingRef.current && onOpen(place)}
+          style={styles.content}>
           <PlaceSummary place={place}>
             {isUnlisted && (
               <AppText variant="metadataStrong" color="warning">
