@@ -5,9 +5,10 @@ import {
 import {SEARCH_GUIDE, TOWNS} from '../../support/searchGuide';
 
 let guideService;
-const search = (query, origin = TOWNS.kotor) =>
+const runSearch = (query, origin = TOWNS.kotor) =>
   searchNames(guideService, query, origin);
-const searchFirst = async (query, origin) => (await search(query, origin))[0];
+const searchFirst = async (query, origin) =>
+  (await runSearch(query, origin))[0];
 
 beforeAll(async () => {
   guideService = await createInstalledService(SEARCH_GUIDE);
@@ -35,14 +36,14 @@ describe('names', () => {
   });
 
   it('puts a famous sight before a nearer business of the same name', async () => {
-    expect(await search('durmitor')).toEqual([
+    expect(await runSearch('durmitor')).toEqual([
       'Durmitor National Park',
       'Durmitor',
     ]);
   });
 
   it('puts an exact word before a famous name one typo away', async () => {
-    expect((await search('motor')).slice(0, 2)).toEqual([
+    expect((await runSearch('motor')).slice(0, 2)).toEqual([
       'Motor Repair Lot',
       'Kotor',
     ]);
@@ -58,7 +59,7 @@ describe('names', () => {
   });
 
   it('finds nothing for one letter held down', async () => {
-    expect(await search('zzzz')).toEqual([]);
+    expect(await runSearch('zzzz')).toEqual([]);
   });
 
   it('accepts a long pasted text', async () => {
@@ -82,7 +83,7 @@ describe('typos', () => {
     ['one in 3 letters', 'rud'],
     ['two in 7 letters', 'lovunda'],
   ])('refuses %s', async (_, query) => {
-    expect(await search(query)).toEqual([]);
+    expect(await runSearch(query)).toEqual([]);
   });
 });
 
@@ -98,7 +99,7 @@ describe('kinds', () => {
     ['бары Котора', ['Anchor']],
     ['кафе с wifi', ["Mira's 100% Coffee"]],
   ])('"%s" lists that kind there', async (query, expectedNames) => {
-    expect(await search(query)).toEqual(expectedNames);
+    expect(await runSearch(query)).toEqual(expectedNames);
   });
 
   it('reads one word as both the kind and the town', async () => {
@@ -113,25 +114,28 @@ describe('kinds', () => {
 
   it('goes by distance from the traveller who is in that town', async () => {
     const origin = {...TOWNS.budva, lat: TOWNS.budva.lat + 0.01};
-    expect(await search('аптека будва', origin)).toEqual(['Menta', 'Salvia']);
+    expect(await runSearch('аптека будва', origin)).toEqual([
+      'Menta',
+      'Salvia',
+    ]);
   });
 
   it('goes by distance from the centre for a traveller who is elsewhere', async () => {
-    expect(await search('аптека будва', TOWNS.zabljak)).toEqual([
+    expect(await runSearch('аптека будва', TOWNS.zabljak)).toEqual([
       'Salvia',
       'Menta',
     ]);
   });
 
   it('lists a bare kind by distance, not by fame', async () => {
-    expect(await search('monastery')).toEqual([
+    expect(await runSearch('monastery')).toEqual([
       'Podmaine Monastery',
       'Манастир Острог',
     ]);
   });
 
   it('lists a bare kind before a place that has the word in its name', async () => {
-    expect(await search('bank')).toEqual(
+    expect(await runSearch('bank')).toEqual(
       expect.arrayContaining(['Old Bank Tavern']),
     );
     expect(await searchFirst('bank')).toBe('Lovćen Credit');
@@ -145,7 +149,7 @@ describe('kinds', () => {
   );
 
   it('puts the places named for a narrow term before the rest of the kind', async () => {
-    expect((await search('пицца')).slice(0, 2)).toEqual([
+    expect((await runSearch('пицца')).slice(0, 2)).toEqual([
       'Pizzeria Vela',
       'Old Bank Tavern',
     ]);

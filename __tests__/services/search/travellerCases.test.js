@@ -5,7 +5,7 @@ import {
 import {SEARCH_GUIDE, TOWNS} from '../../support/searchGuide';
 
 let guideService;
-const search = (query, origin = TOWNS.kotor) =>
+const runSearch = (query, origin = TOWNS.kotor) =>
   searchNames(guideService, query, origin);
 
 beforeAll(async () => {
@@ -29,13 +29,13 @@ it.each([
   ['durmtor', 'Durmitor National Park'],
   ['Дурмитр', 'Durmitor National Park'],
 ])('"%s" finds %s first', async (query, expectedName) => {
-  expect((await search(query))[0]).toBe(expectedName);
+  expect((await runSearch(query))[0]).toBe(expectedName);
 });
 
 it('treats и with a combining breve as й', async () => {
-  const names = await search('морскои\u0306 музеи\u0306');
+  const names = await runSearch('морскои\u0306 музеи\u0306');
   expect(names[0]).toBe('Maritime Museum');
-  expect(names).toEqual(await search('морской музей'));
+  expect(names).toEqual(await runSearch('морской музей'));
 });
 
 it.each([
@@ -43,24 +43,24 @@ it.each([
   ['atm kotor', ['Coin']],
   ['обменник', ['Florin', 'Lovćen Credit']],
 ])('"%s" lists that kind', async (query, expectedNames) => {
-  expect(await search(query)).toEqual(expectedNames);
+  expect(await runSearch(query)).toEqual(expectedNames);
 });
 
 it('finds the town Bar and bars for "bar", and no "car"', async () => {
-  expect(await search('bar')).toEqual(['Bar', 'Anchor', 'Lighthouse']);
+  expect(await runSearch('bar')).toEqual(['Bar', 'Anchor', 'Lighthouse']);
 });
 
 it.each(['%', '_', "'", '"', '\\'])(
   'treats %s as text that no name contains',
   async query => {
-    expect(await search(query)).toEqual([]);
+    expect(await runSearch(query)).toEqual([]);
   },
 );
 
 it('does not read _ as a wildcard', async () => {
-  expect(await search('k_t_r')).not.toContain('Kotor');
+  expect(await runSearch('k_t_r')).not.toContain('Kotor');
 });
 
 it('finds a name typed with its apostrophe and percent sign', async () => {
-  expect(await search(`"Mira's 100%"`)).toEqual(["Mira's 100% Coffee"]);
+  expect(await runSearch(`"Mira's 100%"`)).toEqual(["Mira's 100% Coffee"]);
 });

@@ -8,7 +8,7 @@ const ROMAN_NUMERAL_PATTERN = /^[IVX]+$/;
 const MAX_ACRONYM_LENGTH = 4;
 const MAX_NAME_LENGTH = 80;
 
-export function capitalize(text) {
+export function capitalizeText(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
@@ -25,7 +25,7 @@ function convertAllCaps(name) {
     .replace(/[\p{L}'’]+/gu, word =>
       ROMAN_NUMERAL_PATTERN.test(word) || !/[AEIOUYАЕИОУЫЭЮЯ]/.test(word)
         ? word
-        : capitalize(word.toLowerCase()),
+        : capitalizeText(word.toLowerCase()),
     );
 }
 
@@ -50,5 +50,5 @@ export function cleanName(text) {
   }
   // A name such as `iDEA` or `dm` is a logo.
   const isLogo = /^\p{Ll}(\p{Lu}|\p{Ll}?$)/u.test(name);
-  return isLogo ? name : capitalize(convertAllCaps(name));
+  return isLogo ? name : capitalizeText(convertAllCaps(name));
 }

@@ -1,4 +1,4 @@
-import {capitalize} from './cleanName.js';
+import {capitalizeText} from './cleanName.js';
 
 // Russian practical transcription of Montenegrin; the first matching rule applies.
 // prettier-ignore
@@ -54,7 +54,7 @@ function transcribeWord(word) {
   if (word.length > 1 && word === word.toUpperCase()) {
     return russian.toUpperCase();
   }
-  return /^\p{Lu}/u.test(word) ? capitalize(russian) : russian;
+  return /^\p{Lu}/u.test(word) ? capitalizeText(russian) : russian;
 }
 
 export function transcribeToRussian(text) {
@@ -65,5 +65,5 @@ export function transcribeToRussian(text) {
 export function transcribeToponym(text) {
   return transcribeToRussian(text)
     .replace(/(?<=\p{L}) (?=\p{Script=Cyrillic})/gu, '-')
-    .replace(/(?<=-)(?!(?:на|у|од|под|код|и|до|э)-)\p{Ll}/gu, capitalize);
+    .replace(/(?<=-)(?!(?:на|у|од|под|код|и|до|э)-)\p{Ll}/gu, capitalizeText);
 }

@@ -1,4 +1,4 @@
-import {capitalize} from './cleanName.js';
+import {capitalizeText} from './cleanName.js';
 import {foldText} from './foldText.js';
 import {ADJECTIVES} from './genericTerms.js';
 import {transcribeToRussian} from './transcribeToRussian.js';
@@ -28,8 +28,8 @@ export function translateAdjective(word, gender) {
     return {ru: inflectAdjective(ru, gender), en, isProper: false};
   }
 
-  const russianStem = capitalize(transcribeToRussian(stem));
-  const en = capitalize(word);
+  const russianStem = capitalizeText(transcribeToRussian(stem));
+  const en = capitalizeText(word);
   if (/[sščć]k$/.test(stem)) {
     const masculineForm = `${russianStem.replace(/(?<=[чш])к$|(?<=н)ьск$/, 'ск')}ий`;
     return {ru: inflectAdjective(masculineForm, gender), en, isProper: true};

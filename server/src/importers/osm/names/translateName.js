@@ -1,4 +1,4 @@
-import {capitalize} from './cleanName.js';
+import {capitalizeText} from './cleanName.js';
 import {ENGLISH_PREPOSITION_PATTERN, translateWords} from './commonWords.js';
 import {translateDedication} from './dedications.js';
 import {isAlbanianText, isForeignText} from './detectLanguage.js';
@@ -27,7 +27,7 @@ function formatEnglish(term, specificName) {
   const template = ENGLISH_PREPOSITION_PATTERN.test(specificName)
     ? `${getEnglishTerm(term)} *`
     : term.en;
-  return capitalize(template.replace('*', () => specificName));
+  return capitalizeText(template.replace('*', () => specificName));
 }
 
 /** `Veliki gradski` and the term `park` become Большой городской парк; null when a word is no adjective. */
@@ -43,7 +43,7 @@ function translateAdjectivePhrase(text, term) {
   );
   const en = adjectives.map(word => word.en).join(' ');
   return {
-    ru: capitalize(`${ru.join(' ')} ${term.ru.toLowerCase()}`),
+    ru: capitalizeText(`${ru.join(' ')} ${term.ru.toLowerCase()}`),
     en: adjectives[0].isProper
       ? formatEnglish(term, en)
       : `${en} ${getEnglishTerm(term)}`,
