@@ -1,4 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
+import {useMemo} from 'react';
 import {useServiceState} from '../context/ServicesContext';
 import {
   FORECAST_MAX_AGE_MS,
@@ -14,12 +15,15 @@ export function useTownForecast(townId) {
   const townForecast =
     ageMs <= FORECAST_MAX_AGE_MS &&
     cached.townForecasts.find(forecast => forecast.townId === townId);
+  const rows = useMemo(
+    () =>
+      townForecast ? townForecast.rows.filter(row => row.date >= today) : [],
+    [townForecast, today],
+  );
 
   return {
     ...query,
-    rows: townForecast
-      ? townForecast.rows.filter(row => row.date >= today)
-      : [],
+    rows,
     fetchedAt: cached?.fetchedAt,
     isStale: ageMs > FORECAST_STALE_AGE_MS || query.hasRefreshFailed,
   };

@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import React, {useDeferredValue, useState} from 'react';
+import React, {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {DeferredMount} from '../components/common/Deferred';
@@ -20,7 +20,6 @@ import {useServices} from '../context/ServicesContext';
 import {useInstalledPacks} from '../hooks/useInstalledPacks';
 import {useLocateOnMap} from '../hooks/useLocateOnMap';
 import {useMapCamera} from '../hooks/useMapCamera';
-import {useMapMarkers} from '../hooks/useMapMarkers';
 import {usePlaceNavigation} from '../hooks/usePlaceNavigation';
 import {toPoint} from '../services/map/viewport';
 import {fixedColors} from '../theme/colors';
@@ -41,11 +40,6 @@ export function MapScreen({route}) {
   const [chipId, setChipId] = useState('sights');
   const [selection, setSelection] = useState(NO_SELECTION);
   const [isMeasuring, setIsMeasuring] = useState(false);
-  const markers = useMapMarkers({
-    chipId: useDeferredValue(chipId),
-    region: camera.region,
-    zoom: camera.zoom,
-  });
 
   // "Show on map" passes a new target each time.
   const [shownTarget, setShownTarget] = useState();
@@ -101,7 +95,12 @@ export function MapScreen({route}) {
             onRegionChangeComplete={camera.setRegion}
             onPress={handleMapPress}>
             <MissingRegions packs={packs} zoom={camera.zoom} />
-            <PlaceMarkers markers={markers} onPress={handleMarkerPress} />
+            <PlaceMarkers
+              chipId={chipId}
+              region={camera.region}
+              zoom={camera.zoom}
+              onPress={handleMarkerPress}
+            />
             <PositionMarker />
             {selection.point && (
               <SelectionMarker

@@ -10,6 +10,7 @@ import {
 import {createStylesHook} from '../../theme/useTheme';
 import {ActionBar} from '../common/ActionBar';
 import {AppText} from '../common/AppText';
+import {DeferredMount} from '../common/Deferred';
 import {FocusedStatusBar} from '../common/FocusedStatusBar';
 import {Gradient} from '../common/Gradient';
 import {BackButton, PageEdge} from '../common/Header';
@@ -146,7 +147,7 @@ export function DetailLayout({
           {!hasPhoto && (
             <Titles title={title} subtitle={subtitle} color="text" />
           )}
-          {children}
+          <DeferredMount>{children}</DeferredMount>
         </PageContent>
       </Animated.ScrollView>
       {actions && <ActionBar actions={actions} />}

@@ -1,7 +1,8 @@
-import React, {memo} from 'react';
+import React, {memo, useDeferredValue} from 'react';
 import {MARKER_IMAGES} from '../../assets/markers/markerImages';
 import {useLocale} from '../../context/LocaleContext';
 import {useServices} from '../../context/ServicesContext';
+import {useMapMarkers} from '../../hooks/useMapMarkers';
 import {useDevicePosition, useLastKnownTime} from '../../hooks/useOrigin';
 import {toCoordinate} from '../../services/map/viewport';
 import {
@@ -46,7 +47,12 @@ function usePinProps() {
   });
 }
 
-export function PlaceMarkers({markers, onPress}) {
+export function PlaceMarkers({chipId, region, zoom, onPress}) {
+  const markers = useMapMarkers({
+    chipId: useDeferredValue(chipId),
+    region,
+    zoom,
+  });
   const {t} = useLocale();
   const getPinProps = usePinProps();
   return markers.map(marker => (

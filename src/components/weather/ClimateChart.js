@@ -1,4 +1,4 @@
-import React from 'react';
+import React, {memo} from 'react';
 import {View} from 'react-native';
 import {useLocale} from '../../context/LocaleContext';
 import {useToday} from '../../hooks/useToday';
@@ -73,7 +73,7 @@ function MonthColumn({normals, monthIndex, barExtent, isCurrent}) {
   );
 }
 
-export function ClimateChart({climate}) {
+export const ClimateChart = memo(function ClimateChart({climate}) {
   const styles = useStyles();
   const {t, getLocalized} = useLocale();
   const currentMonthIndex = Number(useToday().slice(5, 7)) - 1;
@@ -99,7 +99,7 @@ export function ClimateChart({climate}) {
       </AppText>
     </Section>
   );
-}
+});
 
 const useStyles = createStylesHook(colors => ({
   chart: {flexDirection: 'row', padding: 8},

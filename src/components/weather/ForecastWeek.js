@@ -1,4 +1,4 @@
-import React from 'react';
+import React, {memo} from 'react';
 import {View} from 'react-native';
 import {useLocale} from '../../context/LocaleContext';
 import {useToday} from '../../hooks/useToday';
@@ -72,7 +72,7 @@ function ForecastDay({row, barExtent, isTypicalMarked}) {
 }
 
 /** The days of a forecast. Rows computed from climate normals are labelled as typical weather. */
-export function ForecastWeek({rows, climate}) {
+export const ForecastWeek = memo(function ForecastWeek({rows, climate}) {
   const {t, getLocalized} = useLocale();
   const getBarExtent = createTemperatureScale(rows);
   const typicalRowCount = rows.filter(row => row.source === 'climate').length;
@@ -103,7 +103,7 @@ export function ForecastWeek({rows, climate}) {
       )}
     </>
   );
-}
+});
 
 const useStyles = createStylesHook(colors => ({
   day: {

@@ -1,4 +1,4 @@
-import React from 'react';
+import React, {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useLocale} from '../../context/LocaleContext';
 import {useToday} from '../../hooks/useToday';
@@ -9,7 +9,7 @@ import {AppText} from '../common/AppText';
 import {WeatherIcon} from './WeatherIcon';
 
 /** Today's forecast `row`, or this month's normals when there is none, with sunrise and sunset. */
-export function TodayWeather({town, row, climate}) {
+export const TodayWeather = memo(function TodayWeather({town, row, climate}) {
   const {t, formatTemperature, formatTime, getMonthName} = useLocale();
   const today = useToday();
   const monthIndex = Number(today.slice(5, 7)) - 1;
@@ -51,7 +51,7 @@ export function TodayWeather({town, row, climate}) {
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   today: {gap: 2, paddingBottom: 12},
