@@ -11,7 +11,7 @@ import {
   toggleSwitch,
 } from '../support/app/screenActions';
 import {setUpApp} from '../support/app/setUpApp';
-import {buildGuide, buildPlace} from '../support/guideFactories';
+import {buildEvent, buildGuide, buildPlace} from '../support/guideFactories';
 
 const app = setUpApp();
 
@@ -49,6 +49,27 @@ describe('Events', () => {
       'July 2027',
       'Statehood Day',
     ]);
+  });
+
+  test("an event's photo opens with its author and licence", async () => {
+    const photo = {
+      path: 'photos/gate.jpg',
+      thumbnailPath: 'photos/thumbnails/gate.jpg',
+      author: 'Putokaz',
+      licence: 'CC0',
+    };
+    const place = buildPlace({photoPaths: [photo.path]});
+    const event = buildEvent({
+      placeId: place.id,
+      startDate: '2027-08-01',
+      endDate: '2027-08-01',
+    });
+    await renderEvents({
+      guide: buildGuide({places: [place], events: [event], photos: [photo]}),
+    });
+    await pressElement(screen.getByTestId('event-row'));
+    await pressButton('Open photos');
+    expect(screen.getByText('Photo: Putokaz · CC0')).toBeVisible();
   });
 
   test('an empty filter offers to show all events', async () => {

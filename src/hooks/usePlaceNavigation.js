@@ -23,6 +23,8 @@ export function usePlaceNavigation() {
     () => ({
       openPlace: place =>
         navigation.navigate(ROUTES.placeDetail, {placeId: place.id}),
+      openPhotos: place =>
+        navigation.navigate(ROUTES.gallery, {placeId: place.id}),
       editNote: place => navigation.navigate(ROUTES.noteEditor, {place}),
       /** Takes a place, or a bare `{lat, lon}` for somewhere in a town. */
       showOnMap({id, subcategory, lat, lon}) {

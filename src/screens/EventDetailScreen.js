@@ -26,7 +26,7 @@ import {usePlaceNavigation} from '../hooks/usePlaceNavigation';
 export function EventDetailScreen({route}) {
   const {event} = route.params;
   const {t, getLocalized} = useLocale();
-  const {openPlace, showOnMap} = usePlaceNavigation();
+  const {openPlace, openPhotos, showOnMap} = usePlaceNavigation();
   const {isApproximate, dates, location} = useEventTexts(event);
   const place = useServiceState('guide', guide =>
     guide.placesById.get(event.placeId),
@@ -46,10 +46,10 @@ export function EventDetailScreen({route}) {
       picture={
         <PlaceCover
           subcategory={event.kind === 'festival' ? 'old_town' : 'fortress'}
-          photoPath={placeDetail?.photoPaths[0]}
+          photoPath={placeDetail?.photoPaths[0] ?? place?.thumbnailPath}
         />
       }
-      hasPhoto={Boolean(place?.thumbnailPath)}
+      onOpenPhotos={place?.thumbnailPath && (() => openPhotos(place))}
       badges={<Badge {...getEventBadge(event, t)} tone="onPhoto" />}
       title={getLocalized(event, 'title')}
       subtitle={location}

@@ -17,7 +17,6 @@ import {useLocale} from '../context/LocaleContext';
 import {useServiceState} from '../context/ServicesContext';
 import {usePlaceDetail} from '../hooks/usePlaceDetail';
 import {usePlaceNavigation} from '../hooks/usePlaceNavigation';
-import {ROUTES} from '../navigation/routeNames';
 import {getPlaceAppearance} from '../theme/placeAppearance';
 
 function PlaceSections({detailQuery: {data: detail, isPending, refetch}}) {
@@ -49,7 +48,7 @@ function PlaceSections({detailQuery: {data: detail, isPending, refetch}}) {
 export function PlaceDetailScreen({navigation, route}) {
   const {placeId} = route.params;
   const {t, getLocalized, formatSubcategory} = useLocale();
-  const {editNote, showOnMap} = usePlaceNavigation();
+  const {editNote, openPhotos, showOnMap} = usePlaceNavigation();
   // The summary is already in memory, so the page appears before the database answers.
   const place = useServiceState('guide', guide =>
     guide.placesById.get(placeId),
@@ -72,10 +71,6 @@ export function PlaceDetailScreen({navigation, route}) {
 
   const name = getLocalized(place, 'name');
   const {nameLocal, photos = []} = detailQuery.data ?? {};
-  const galleryAction = {
-    'aria-label': t('gallery.open'),
-    onPress: () => navigation.navigate(ROUTES.gallery, {placeId}),
-  };
 
   return (
     <DetailLayout
@@ -85,8 +80,7 @@ export function PlaceDetailScreen({navigation, route}) {
           photoPath={photos[0]?.path ?? place.thumbnailPath}
         />
       }
-      hasPhoto={place.thumbnailPath !== null}
-      pictureAction={photos.length > 0 ? galleryAction : undefined}
+      onOpenPhotos={place.thumbnailPath && (() => openPhotos(place))}
       badges={
         <>
           <Badge

@@ -1,6 +1,8 @@
 import React, {useState} from 'react';
 import {Animated, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useLocale} from '../../context/LocaleContext';
+import {fixedColors} from '../../theme/colors';
 import {
   CARD_GAP,
   contentColumn,
@@ -17,7 +19,6 @@ import {BackButton, PageEdge} from '../common/Header';
 import {PageContent} from '../common/PageContent';
 import {Touchable} from '../common/Touchable';
 import {ShadedCaption} from '../places/ShadedCaption';
-import {fixedColors} from '../../theme/colors';
 
 const PHOTO_HEIGHT_RATIO = 0.42;
 const ILLUSTRATION_HEIGHT_RATIO = 0.28;
@@ -77,11 +78,11 @@ function Titles({title, subtitle, color}) {
 /**
  * The page of a place or an event: a picture, blocks and fixed `actions`. The
  * title lies on a photo, and below an illustration, which a shade would spoil.
+ * `onOpenPhotos` is given when the picture is a photo; the gallery has its credit.
  */
 export function DetailLayout({
   picture,
-  hasPhoto,
-  pictureAction,
+  onOpenPhotos,
   badges,
   title,
   subtitle,
@@ -91,6 +92,8 @@ export function DetailLayout({
 }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const {t} = useLocale();
+  const hasPhoto = Boolean(onOpenPhotos);
   const pictureHeight =
     insets.top +
     useWindowDimensions().height *
@@ -121,8 +124,11 @@ export function DetailLayout({
             styles.hero,
             {minHeight: pictureHeight, paddingTop: insets.top + TOP_BAR_HEIGHT},
           ]}>
-          {pictureAction ? (
-            <Touchable {...pictureAction} style={styles.picture}>
+          {hasPhoto ? (
+            <Touchable
+              aria-label={t('gallery.open')}
+              onPress={onOpenPhotos}
+              style={styles.picture}>
               {picture}
             </Touchable>
           ) : (
