@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {HOUR_MS} from '../../src/services/time/durations';
 import {KOTOR, moveNorth} from '../support/app/points';
 import {
+  expectMapCentre,
   listEventEntries,
   listPlaceNames,
   openTab,
@@ -14,14 +15,6 @@ import {setUpApp} from '../support/app/setUpApp';
 import {buildEvent, buildGuide, buildPlace} from '../support/guideFactories';
 
 const app = setUpApp();
-
-const getMap = () => screen.getByTestId('map-view');
-
-const expectMapCentre = ({lat, lon}) =>
-  expect(getMap().props.initialRegion).toMatchObject({
-    latitude: lat,
-    longitude: lon,
-  });
 
 describe('Events', () => {
   async function renderEvents(options) {

@@ -5,6 +5,8 @@ import {createRegion} from '../../src/services/map/viewport';
 import {HOUR_MS} from '../../src/services/time/durations';
 import {BUDVA, KOTOR, MOSCOW, moveNorth, ZABLJAK} from '../support/app/points';
 import {
+  expectMapCentre,
+  getMap,
   listPlaceNames,
   listTileTemplates,
   openPlace,
@@ -21,14 +23,6 @@ import {waitUntilIdle} from '../support/app/waitUntilIdle';
 import {buildGuide, buildPlace} from '../support/guideFactories';
 
 const app = setUpApp();
-
-const getMap = () => screen.getByTestId('map-view');
-
-const expectMapCentre = ({lat, lon}) =>
-  expect(getMap().props.initialRegion).toMatchObject({
-    latitude: lat,
-    longitude: lon,
-  });
 
 const moveMap = (point, zoom) =>
   sendEvent(

@@ -10,11 +10,6 @@ import {setUpApp} from '../support/app/setUpApp';
 
 const app = setUpApp();
 
-async function renderPlace(name, options) {
-  await app.renderApp(options);
-  await openPlace(name);
-}
-
 const FETCHED_REVIEW_TEXT = 'The new terrace has a view of the bay.';
 
 async function submitReview() {
@@ -27,14 +22,14 @@ async function submitReview() {
 }
 
 test('offline, a venue never opened online has the bundled reviews', async () => {
-  await renderPlace('Lantern Tavern', {networkType: 'none'});
+  await app.renderPlace('Lantern Tavern', {networkType: 'none'});
   expect(screen.getByText('The grilled fish was excellent.')).toBeVisible();
   expect(screen.getByText(/Needs internet/)).toBeVisible();
   expect(screen.getByLabelText('Refresh reviews')).toBeDisabled();
 });
 
 test('fetched reviews and their time are shown offline after a restart', async () => {
-  await renderPlace('Lantern Tavern');
+  await app.renderPlace('Lantern Tavern');
   await app.restartApp({afterMs: 2 * DAY_MS, networkType: 'none'});
   await openPlace('Lantern Tavern');
   expect(screen.getByText(FETCHED_REVIEW_TEXT)).toBeVisible();
@@ -47,7 +42,7 @@ test.each([
 ])(
   'reviews just %s 7 days old, at ageMs=%d, have been requested %d time(s)',
   async (_, afterMs, expectedRequestCount) => {
-    await renderPlace('Lantern Tavern');
+    await app.renderPlace('Lantern Tavern');
     await app.restartApp({afterMs});
     await openPlace('Lantern Tavern');
     expect(app.listRequests('reviews')).toHaveLength(expectedRequestCount);
@@ -55,7 +50,7 @@ test.each([
 );
 
 test('the failure of an earlier Refresh is not shown on a later visit', async () => {
-  await renderPlace('Lantern Tavern');
+  await app.renderPlace('Lantern Tavern');
   app.server.setMode('500', 'reviews');
   await pressButton('Refresh reviews');
   await pressButton('Back');
@@ -65,13 +60,13 @@ test('the failure of an earlier Refresh is not shown on a later visit', async ()
 });
 
 test('a review cannot be sent without a score', async () => {
-  await renderPlace('Lantern Tavern');
+  await app.renderPlace('Lantern Tavern');
   await pressButton('Rate this place');
   expect(screen.getByRole('button', {name: 'Choose a score'})).toBeDisabled();
 });
 
 test('a review written offline waits through a restart and is sent on reconnection', async () => {
-  await renderPlace('Lantern Tavern', {networkType: 'none'});
+  await app.renderPlace('Lantern Tavern', {networkType: 'none'});
   await submitReview();
   await app.restartApp();
   await openPlace('Lantern Tavern');
@@ -86,7 +81,7 @@ test('a review written offline waits through a restart and is sent on reconnecti
 });
 
 test('a review whose responses are lost is stored once, however often it is retried', async () => {
-  await renderPlace('Lantern Tavern');
+  await app.renderPlace('Lantern Tavern');
   app.network.interceptRequests(async (request, forwardRequest) => {
     await forwardRequest();
     throw new TypeError('Network request failed');
@@ -106,7 +101,7 @@ test.each([
   ['approved', 'Published'],
   ['rejected', 'Not published'],
 ])('Refresh shows that a review was %s', async (status, expectedText) => {
-  await renderPlace('Lantern Tavern');
+  await app.renderPlace('Lantern Tavern');
   await submitReview();
   app.server.submittedReviews[0].status = status;
   await pressButton('Refresh reviews');
@@ -114,7 +109,7 @@ test.each([
 });
 
 test('a review that could not be stored stays in the form', async () => {
-  await renderPlace('Lantern Tavern');
+  await app.renderPlace('Lantern Tavern');
   app.failStorageWrites();
   await submitReview();
   expect(screen.getByText(/Couldn’t save/)).toBeVisible();
@@ -122,7 +117,7 @@ test('a review that could not be stored stays in the form', async () => {
 });
 
 test('Back asks before a draft review is lost', async () => {
-  await renderPlace('Lantern Tavern');
+  await app.renderPlace('Lantern Tavern');
   await pressButton('Rate this place');
   await typeText('Review, optional', 'Draft');
   await pressButton('Back');

@@ -15,14 +15,9 @@ import {waitUntilIdle} from '../support/app/waitUntilIdle';
 
 const app = setUpApp();
 
-async function renderPlace(name, options) {
-  await app.renderApp(options);
-  await openPlace(name);
-}
-
 /** Ends on the Saved tab, with Mirror Lake as a favourite that has a note. */
 async function renderSaved() {
-  await renderPlace('Mirror Lake');
+  await app.renderPlace('Mirror Lake');
   await pressButton('Add to favourites');
   await addNote('Bring a jacket');
   await pressButton('Back');
@@ -31,7 +26,7 @@ async function renderSaved() {
 
 describe('notes', () => {
   async function renderNoteEditor(savedText) {
-    await renderPlace('Mirror Lake');
+    await app.renderPlace('Mirror Lake');
     if (savedText) {
       await addNote(savedText);
     }
@@ -39,7 +34,7 @@ describe('notes', () => {
   }
 
   test('a note survives a kill right after it is saved', async () => {
-    await renderPlace('Mirror Lake');
+    await app.renderPlace('Mirror Lake');
     await addNote('Bring a jacket');
     await app.restartApp();
     await openPlace('Mirror Lake');
@@ -47,13 +42,13 @@ describe('notes', () => {
   });
 
   test('a blank new note is rejected', async () => {
-    await renderPlace('Mirror Lake');
+    await app.renderPlace('Mirror Lake');
     await addNote(' \n ');
     expect(screen.getByText('Write something to save a note.')).toBeVisible();
   });
 
   test('1000 characters are saved', async () => {
-    await renderPlace('Mirror Lake');
+    await app.renderPlace('Mirror Lake');
     await addNote('я'.repeat(1000));
     expect(screen.getByText('я'.repeat(1000))).toBeVisible();
   });
@@ -78,7 +73,7 @@ describe('notes', () => {
   });
 
   test('a failed write is reported and the text stays in the editor', async () => {
-    await renderPlace('Mirror Lake');
+    await app.renderPlace('Mirror Lake');
     app.failStorageWrites();
     await addNote('Bring a jacket');
     expect(screen.getByText(/Couldn’t save/)).toBeVisible();
@@ -123,7 +118,7 @@ describe('Saved', () => {
   });
 
   test('a favourite that could not be stored is reported and not shown as saved', async () => {
-    await renderPlace('Mirror Lake');
+    await app.renderPlace('Mirror Lake');
     app.failStorageWrites();
     await pressButton('Add to favourites');
     expect(screen.getByText(/Couldn’t save/)).toBeVisible();

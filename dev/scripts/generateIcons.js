@@ -1,12 +1,10 @@
 // Renders every app icon and launch image of android/ and ios/ from the two SVG layers in icon/.
 const {mkdir, writeFile} = require('node:fs/promises');
-const {createRequire} = require('node:module');
 const path = require('node:path');
-const {PROJECT_DIRECTORY, SERVER_DIRECTORY} = require('./paths');
+const {PROJECT_DIRECTORY} = require('./paths');
+const {requireServerPackage} = require('./serverProject');
 
-const sharp = createRequire(path.join(SERVER_DIRECTORY, 'package.json'))(
-  'sharp',
-);
+const sharp = requireServerPackage('sharp');
 
 const ANDROID_RESOURCES = 'android/app/src/main/res';
 const IOS_ASSETS = 'ios/Putokaz/Images.xcassets';

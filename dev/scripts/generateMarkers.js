@@ -2,7 +2,6 @@
 require('../registerBabel');
 const fs = require('node:fs');
 const path = require('node:path');
-const {createRequire} = require('node:module');
 const prettier = require('prettier');
 const glyphMap = require('@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json');
 const {categoryGradients, fixedColors} = require('../../src/theme/colors');
@@ -12,10 +11,8 @@ const {
   getPinImageName,
 } = require('../../src/theme/markerImageNames');
 const {listPlaceAppearances} = require('../../src/theme/placeAppearance');
+const {requireServerPackage} = require('./serverProject');
 
-const requireServerPackage = createRequire(
-  path.resolve(__dirname, '../../server/package.json'),
-);
 const {createCanvas, GlobalFonts} = requireServerPackage('@napi-rs/canvas');
 const sharp = requireServerPackage('sharp');
 

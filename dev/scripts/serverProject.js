@@ -1,5 +1,6 @@
 // Access to server/, which is a separate package of ES modules.
 const {existsSync} = require('node:fs');
+const {createRequire} = require('node:module');
 const path = require('node:path');
 const {pathToFileURL} = require('node:url');
 const {runNode, startNodeService} = require('./nodeProcesses');
@@ -17,6 +18,10 @@ function checkServerPackages() {
     );
   }
 }
+
+const requireServerPackage = createRequire(
+  path.join(SERVER_DIRECTORY, 'package.json'),
+);
 
 function importServerModule(relativePath) {
   return import(pathToFileURL(path.join(SERVER_DIRECTORY, relativePath)));
@@ -50,5 +55,6 @@ module.exports = {
   checkServerPackages,
   createServerCommandRunner,
   importServerModule,
+  requireServerPackage,
   startApiServer,
 };

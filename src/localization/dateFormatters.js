@@ -1,7 +1,9 @@
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '../services/time/durations';
 import {
   addDays,
+  getDayOfMonth,
   getLocalTime,
+  getMonthIndex,
   getWeekdayIndex,
 } from '../services/time/localTime';
 
@@ -10,13 +12,11 @@ const padNumber = value => String(value).padStart(2, '0');
 /** Dates are `YYYY-MM-DD`; timestamps are shown in Montenegro's time. */
 export function createDateFormatters({t}) {
   const calendar = t('calendar', {returnObjects: true});
-  const getMonthIndex = date => Number(date.slice(5, 7)) - 1;
-  const getDayNumber = date => Number(date.slice(8, 10));
 
   const formatTime = minuteOfDay =>
     `${padNumber(Math.floor(minuteOfDay / 60) % 24)}:${padNumber(minuteOfDay % 60)}`;
   const formatDay = date =>
-    `${getDayNumber(date)} ${calendar.monthsInDate[getMonthIndex(date)]}`;
+    `${getDayOfMonth(date)} ${calendar.monthsInDate[getMonthIndex(date)]}`;
   const formatDate = date => `${formatDay(date)} ${date.slice(0, 4)}`;
   const formatShortWeekday = date =>
     calendar.shortWeekdays[getWeekdayIndex(date)];
@@ -26,7 +26,7 @@ export function createDateFormatters({t}) {
       return formatDay(startDate);
     }
     return startDate.slice(0, 7) === endDate.slice(0, 7)
-      ? `${getDayNumber(startDate)}–${formatDay(endDate)}`
+      ? `${getDayOfMonth(startDate)}–${formatDay(endDate)}`
       : `${formatDay(startDate)} – ${formatDay(endDate)}`;
   }
 
@@ -65,7 +65,7 @@ export function createDateFormatters({t}) {
     formatShortMonth: date => calendar.shortMonths[getMonthIndex(date)],
     formatWeekday: date => calendar.weekdays[getWeekdayIndex(date)],
     formatWeekdayAndDay: date =>
-      `${formatShortWeekday(date)} ${getDayNumber(date)}`,
+      `${formatShortWeekday(date)} ${getDayOfMonth(date)}`,
     getMonthName: monthIndex => calendar.months[monthIndex],
   };
 }

@@ -1,3 +1,4 @@
+import {MINUTES_PER_DAY} from '../services/time/durations';
 import {addDays} from '../services/time/localTime';
 
 const CLOSING_SOON_MINUTES = 60;
@@ -45,7 +46,10 @@ export function describeOpeningStatus(
   }
   return {
     headline: t('hours.open'),
-    detail: describeLimit(status.closesAt, status.minutesUntilClose < 24 * 60),
+    detail: describeLimit(
+      status.closesAt,
+      status.minutesUntilClose < MINUTES_PER_DAY,
+    ),
     color: 'success',
   };
 }

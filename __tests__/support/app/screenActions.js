@@ -18,8 +18,16 @@ export const openTab = name => pressControl('tab', name);
 export const typeText = (label, text) =>
   sendEvent(screen.getByLabelText(label), 'changeText', text);
 
+export const getMap = () => screen.getByTestId('map-view');
+
+export const expectMapCentre = ({lat, lon}) =>
+  expect(getMap().props.initialRegion).toMatchObject({
+    latitude: lat,
+    longitude: lon,
+  });
+
 export const pressMap = point =>
-  sendEvent(screen.getByTestId('map-view'), 'press', {
+  sendEvent(getMap(), 'press', {
     nativeEvent: {coordinate: toCoordinate(point)},
   });
 

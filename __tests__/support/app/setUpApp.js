@@ -7,6 +7,7 @@ import {logger} from '../../../src/services/logger';
 import {MINUTE_MS} from '../../../src/services/time/durations';
 import {copyDeviceState} from '../downloads/launchDownloadServices';
 import {createTestServices} from './createTestServices';
+import {openPlace} from './screenActions';
 import {recordCommit, waitUntilIdle} from './waitUntilIdle';
 
 // Thursday 15 July 2027, 12:00 in Montenegro.
@@ -92,6 +93,12 @@ export function setUpApp() {
       app.services.dispose();
       app.clock.advanceTime(afterMs);
       await launchApp({...launchOptions, deviceState, ...options});
+    },
+
+    /** Renders the app and opens the page of the place called `name`. */
+    async renderPlace(name, options) {
+      await app.renderApp(options);
+      await openPlace(name);
     },
 
     /** Moves the clock by `durationMs`, and runs the timers that follow it. */

@@ -1,5 +1,5 @@
 import React, {useState} from 'react';
-import {Animated, useWindowDimensions, View} from 'react-native';
+import {Animated, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useLocale} from '../../context/LocaleContext';
 import {fixedColors} from '../../theme/colors';
@@ -161,13 +161,11 @@ export function DetailLayout({
   );
 }
 
-const fillParent = {position: 'absolute', top: 0, right: 0, bottom: 0, left: 0};
-
 const useStyles = createStylesHook(colors => ({
   screen: {flex: 1},
   hero: {justifyContent: 'flex-end'},
   picture: {
-    ...fillParent,
+    ...StyleSheet.absoluteFillObject,
     overflow: 'hidden',
     backgroundColor: colors.headerStart,
   },
@@ -179,7 +177,10 @@ const useStyles = createStylesHook(colors => ({
   },
   badges: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
   topBar: {position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1},
-  topBarBackground: {...fillParent, backgroundColor: colors.headerStart},
+  topBarBackground: {
+    ...StyleSheet.absoluteFillObject,
+    backgroundColor: colors.headerStart,
+  },
   topBarRow: {
     ...contentColumn,
     flexDirection: 'row',

@@ -5,6 +5,7 @@ import {useDirection} from '../../hooks/useDirection';
 import {useEventTexts} from '../../hooks/useEventTexts';
 import {useToday} from '../../hooks/useToday';
 import {joinParts} from '../../localization/joinParts';
+import {getDayOfMonth} from '../../services/time/localTime';
 import {tones} from '../../theme/colors';
 import {radii} from '../../theme/metrics';
 import {useTheme} from '../../theme/useTheme';
@@ -27,7 +28,7 @@ function DateBlock({event, month, isApproximate}) {
         <Icon name="calendar-question" size={26} color={color} />
       ) : (
         <AppText variant="figure" color={color} maxFontSizeMultiplier={1.3}>
-          {Number(event.startDate.slice(8))}
+          {getDayOfMonth(event.startDate)}
         </AppText>
       )}
       <AppText variant="label" color={color} maxFontSizeMultiplier={1.3}>

@@ -2,6 +2,7 @@ import React, {memo} from 'react';
 import {View} from 'react-native';
 import {useLocale} from '../../context/LocaleContext';
 import {useToday} from '../../hooks/useToday';
+import {getMonthIndex} from '../../services/time/localTime';
 import {radii} from '../../theme/metrics';
 import {createStylesHook, useTheme} from '../../theme/useTheme';
 import {AppText} from '../common/AppText';
@@ -76,7 +77,7 @@ function MonthColumn({normals, monthIndex, barExtent, isCurrent}) {
 export const ClimateChart = memo(function ClimateChart({climate}) {
   const styles = useStyles();
   const {t, getLocalized} = useLocale();
-  const currentMonthIndex = Number(useToday().slice(5, 7)) - 1;
+  const currentMonthIndex = getMonthIndex(useToday());
   const getBarExtent = createTemperatureScale(climate.months);
 
   return (

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useLocale} from '../../context/LocaleContext';
 import {useToday} from '../../hooks/useToday';
 import {joinParts} from '../../localization/joinParts';
+import {getMonthIndex} from '../../services/time/localTime';
 import {getSunTimes} from '../../services/weather/getSunTimes';
 import {getConditionId} from '../../services/weather/weatherConditions';
 import {AppText} from '../common/AppText';
@@ -12,7 +13,7 @@ import {WeatherIcon} from './WeatherIcon';
 export const TodayWeather = memo(function TodayWeather({town, row, climate}) {
   const {t, formatTemperature, formatTime, getMonthName} = useLocale();
   const today = useToday();
-  const monthIndex = Number(today.slice(5, 7)) - 1;
+  const monthIndex = getMonthIndex(today);
   const {tMax, tMin} = row ?? climate.months[monthIndex];
   const conditionId = row && getConditionId(row.weatherCode);
   const {sunriseMinute, sunsetMinute} = getSunTimes(today, town);

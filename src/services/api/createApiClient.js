@@ -13,7 +13,7 @@ import {
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
 const REQUEST_TIMEOUT_MS = 10000;
-const REVIEW_LIMIT = 20;
+export const REVIEW_LIMIT = 20;
 const HTTP_NO_CONTENT = 204;
 
 const getReviewsPath = placeId =>

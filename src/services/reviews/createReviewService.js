@@ -1,11 +1,11 @@
 import * as z from 'zod/mini';
+import {REVIEW_LIMIT} from '../api/createApiClient';
 import {reviewSchema} from '../api/responseSchemas';
 import {logger} from '../logger';
 import {CACHE_KEY_PREFIX} from '../storage/cache';
 import {DAY_MS} from '../time/durations';
 
 export const REVIEW_REFRESH_AGE_MS = 7 * DAY_MS;
-const MAX_REVIEW_COUNT = 20;
 // AsyncStorage holds 6 MB on Android, and the notes must always fit.
 export const MAX_CACHED_PLACE_COUNT = 50;
 
@@ -56,7 +56,7 @@ export function createReviewService({apiClient, persistence, clock}) {
       const entry = {
         placeId,
         fetchedAt: clock.now(),
-        reviews: reviews.slice(0, MAX_REVIEW_COUNT),
+        reviews: reviews.slice(0, REVIEW_LIMIT),
       };
       await cacheReviews(entry).catch(error =>
         logger.warn('Failed to cache reviews', error),

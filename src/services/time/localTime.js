@@ -37,3 +37,12 @@ export function addDays(date, dayCount) {
 export function getWeekdayIndex(date) {
   return (new Date(date).getUTCDay() + 6) % 7;
 }
+
+/** 0 is January. */
+export function getMonthIndex(date) {
+  return Number(date.slice(5, 7)) - 1;
+}
+
+export function getDayOfMonth(date) {
+  return Number(date.slice(8, 10));
+}
