@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import React, {useState} from 'react';
+import React, {useDeferredValue, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {DeferredMount} from '../components/common/Deferred';
@@ -20,6 +20,7 @@ import {useServices} from '../context/ServicesContext';
 import {useInstalledPacks} from '../hooks/useInstalledPacks';
 import {useLocateOnMap} from '../hooks/useLocateOnMap';
 import {useMapCamera} from '../hooks/useMapCamera';
+import {useMarkerIndex} from '../hooks/useMarkerIndex';
 import {usePlaceNavigation} from '../hooks/usePlaceNavigation';
 import {toPoint} from '../services/map/viewport';
 import {fixedColors} from '../theme/colors';
@@ -40,6 +41,8 @@ export function MapScreen({route}) {
   const [chipId, setChipId] = useState('sights');
   const [selection, setSelection] = useState(NO_SELECTION);
   const [isMeasuring, setIsMeasuring] = useState(false);
+  // It is held here because the map view is unmounted while out of focus.
+  const markerIndex = useMarkerIndex(useDeferredValue(chipId));
 
   // "Show on map" passes a new target each time.
   const [shownTarget, setShownTarget] = useState();
@@ -96,7 +99,7 @@ export function MapScreen({route}) {
             onPress={handleMapPress}>
             <MissingRegions packs={packs} zoom={camera.zoom} />
             <PlaceMarkers
-              chipId={chipId}
+              markerIndex={markerIndex}
               region={camera.region}
               zoom={camera.zoom}
               onPress={handleMarkerPress}

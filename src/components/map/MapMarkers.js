@@ -1,8 +1,7 @@
-import React, {memo, useDeferredValue} from 'react';
+import React, {useMemo} from 'react';
 import {MARKER_IMAGES} from '../../assets/markers/markerImages';
 import {useLocale} from '../../context/LocaleContext';
 import {useServices} from '../../context/ServicesContext';
-import {useMapMarkers} from '../../hooks/useMapMarkers';
 import {useDevicePosition, useLastKnownTime} from '../../hooks/useOrigin';
 import {toCoordinate} from '../../services/map/viewport';
 import {
@@ -15,15 +14,7 @@ const CENTRE_ANCHOR = {x: 0.5, y: 0.5};
 const Z_INDEXES = {pin: 1, position: 2, selectionRing: 3, selectedPin: 4};
 
 /** Markers are images, because Android would redraw a marker made of views many times a second. */
-const ImageMarker = memo(function ImageMarker({
-  lat,
-  lon,
-  imageName,
-  label,
-  zIndex,
-  onPress,
-  marker,
-}) {
+function ImageMarker({lat, lon, imageName, label, zIndex, onPress}) {
   const {Marker} = useServices().maps;
   return (
     <Marker
@@ -34,10 +25,10 @@ const ImageMarker = memo(function ImageMarker({
       accessibilityLabel={label}
       tracksViewChanges={false}
       stopPropagation
-      onPress={onPress && (() => onPress(marker))}
+      onPress={onPress}
     />
   );
-});
+}
 
 function usePinProps() {
   const {getLocalized} = useLocale();
@@ -47,12 +38,11 @@ function usePinProps() {
   });
 }
 
-export function PlaceMarkers({chipId, region, zoom, onPress}) {
-  const markers = useMapMarkers({
-    chipId: useDeferredValue(chipId),
-    region,
-    zoom,
-  });
+export function PlaceMarkers({markerIndex, region, zoom, onPress}) {
+  const markers = useMemo(
+    () => markerIndex.findMarkers(region, zoom),
+    [markerIndex, region, zoom],
+  );
   const {t} = useLocale();
   const getPinProps = usePinProps();
   return markers.map(marker => (
@@ -61,8 +51,7 @@ export function PlaceMarkers({chipId, region, zoom, onPress}) {
       lat={marker.lat}
       lon={marker.lon}
       zIndex={Z_INDEXES.pin}
-      marker={marker}
-      onPress={onPress}
+      onPress={() => onPress(marker)}
       {...(marker.place
         ? getPinProps(marker.place)
         : {

@@ -3,10 +3,10 @@ import {useServiceState} from '../context/ServicesContext';
 import {isInChip} from '../services/guide/chips';
 import {createMarkerIndex} from '../services/map/createMarkerIndex';
 
-/** The pins and clusters of one chip in the visible `region`. */
-export function useMapMarkers({chipId, region, zoom}) {
+/** The marker index of one chip. It keeps each zoom level that it has clustered. */
+export function useMarkerIndex(chipId) {
   const places = useServiceState('guide', guide => guide.places);
-  const markerIndex = useMemo(
+  return useMemo(
     // The tiles already name the settlements.
     () =>
       createMarkerIndex(
@@ -16,9 +16,5 @@ export function useMapMarkers({chipId, region, zoom}) {
         ),
       ),
     [places, chipId],
-  );
-  return useMemo(
-    () => markerIndex.findMarkers(region, zoom),
-    [markerIndex, region, zoom],
   );
 }
