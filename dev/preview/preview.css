@@ -46,7 +46,7 @@ textarea {
   font-family: 'Noto Serif', serif !important;
 }
 
-.workbench {
+.control-page {
   display: flex;
   flex: 1;
   flex-wrap: wrap;

@@ -27,7 +27,7 @@ export function useLocateOnMap(camera) {
         ),
       );
     } else if (isInMontenegroBbox(position)) {
-      camera.moveCamera(position, Math.max(camera.zoom, camera.closeZoom));
+      camera.moveCamera(position, Math.max(camera.zoom, camera.locateZoom));
     } else {
       showSnackbar(t('map.abroad'));
       camera.showCountry();

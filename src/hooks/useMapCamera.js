@@ -24,16 +24,16 @@ export function useMapCamera({packs, target}) {
   const isMotionReduced = useReducedMotion();
   const origin = useOrigin();
   // Overview packs have no streets to zoom in on.
-  const maxSharpZoom =
+  const maxNativeZoom =
     packs.length === 0
       ? MAX_ZOOM
       : Math.max(...packs.map(pack => pack.maxZoom));
-  const maxZoom = Math.min(MAX_ZOOM, maxSharpZoom + MAX_ENLARGEMENT_ZOOM);
-  const closeZoom = Math.min(STREET_ZOOM, maxSharpZoom);
+  const maxZoom = Math.min(MAX_ZOOM, maxNativeZoom + MAX_ENLARGEMENT_ZOOM);
+  const locateZoom = Math.min(STREET_ZOOM, maxNativeZoom);
 
   const [region, setRegion] = useState(() =>
     origin && isInMontenegroBbox(origin)
-      ? createRegion(origin, closeZoom, windowSize)
+      ? createRegion(origin, locateZoom, windowSize)
       : createRegion(COUNTRY_VIEW.centre, COUNTRY_VIEW.zoom, windowSize),
   );
 
@@ -44,7 +44,7 @@ export function useMapCamera({packs, target}) {
     setRegion(
       createRegion(
         target,
-        Math.min(target.isArea ? AREA_ZOOM : BUILDING_ZOOM, maxSharpZoom),
+        Math.min(target.isArea ? AREA_ZOOM : BUILDING_ZOOM, maxNativeZoom),
         windowSize,
       ),
     );
@@ -53,7 +53,7 @@ export function useMapCamera({packs, target}) {
   // A download can replace the grey ground with a pack that has less detail than the view.
   const zoom = getRegionZoom(region, windowSize.width);
   if (Math.round(zoom) > maxZoom) {
-    setRegion(createRegion(toPoint(region), maxSharpZoom, windowSize));
+    setRegion(createRegion(toPoint(region), maxNativeZoom, windowSize));
   }
 
   function moveCamera(point, nextZoom) {
@@ -74,7 +74,7 @@ export function useMapCamera({packs, target}) {
     setRegion,
     zoom,
     maxZoom,
-    closeZoom,
+    locateZoom,
     moveCamera,
     showCountry: () => moveCamera(COUNTRY_VIEW.centre, COUNTRY_VIEW.zoom),
   };

@@ -9,9 +9,9 @@ export function describeOpeningStatus(
   today,
   {t, formatTime, formatShortWeekday},
 ) {
-  function describeLimit({dayOffset, minuteOfDay}, isWithinOneNight) {
+  function describeLimit({dayOffset, minuteOfDay}, isWeekdayOmitted) {
     const time = formatTime(minuteOfDay);
-    return isWithinOneNight
+    return isWeekdayOmitted
       ? t('hours.until', {time})
       : t('hours.untilWeekday', {
           time,

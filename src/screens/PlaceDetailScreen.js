@@ -9,7 +9,7 @@ import {OpeningHoursSection} from '../components/places/OpeningHoursSection';
 import {PlaceContacts} from '../components/places/PlaceContacts';
 import {PlaceFactTiles} from '../components/places/PlaceFactTiles';
 import {PlaceCover} from '../components/places/PlacePicture';
-import {PlaceStory} from '../components/places/PlaceStory';
+import {PlaceDescription} from '../components/places/PlaceDescription';
 import {ReviewsSection} from '../components/reviews/ReviewsSection';
 import {FavouriteButton} from '../components/saved/FavouriteButton';
 import {NoteCard} from '../components/saved/NoteCard';
@@ -36,7 +36,7 @@ function PlaceSections({detailQuery: {data: detail, isPending, refetch}}) {
   }
   return (
     <>
-      <PlaceStory place={detail} />
+      <PlaceDescription place={detail} />
       <OpeningHoursSection place={detail} />
       {detail.venueRef && <ReviewsSection place={detail} />}
       <PlaceContacts place={detail} />

@@ -6,7 +6,7 @@ import {ListRow} from '../common/ListRow';
 import {Section} from '../common/Section';
 
 /** The description, facts and practical tip. Each part is left out when it is empty. */
-export function PlaceStory({place}) {
+export function PlaceDescription({place}) {
   const {t, getLocalized} = useLocale();
   const description = getLocalized(place, 'desc');
   const facts = getLocalized(place, 'facts');

@@ -72,7 +72,7 @@ function ClockInput({offsetMs}) {
   );
 }
 
-function Workbench() {
+function ControlPage() {
   const [controls, setControls] = useState(readControls);
   const [screenSize, setScreenSize] = useState('390x844');
   const [colorScheme, setColorScheme] = useState('light');
@@ -90,7 +90,7 @@ function Workbench() {
   }
 
   return (
-    <main className="workbench">
+    <main className="control-page">
       <iframe
         key={launchCount}
         className="phone"
@@ -132,6 +132,6 @@ function Workbench() {
   );
 }
 
-export function mountWorkbench(rootElement) {
-  createRoot(rootElement).render(<Workbench />);
+export function mountControlPage(rootElement) {
+  createRoot(rootElement).render(<ControlPage />);
 }
